@@ -1,0 +1,49 @@
+// These directories render React Native components, so they run once per platform.
+const NATIVE_TEST_DIRECTORIES = [
+  'acceptance',
+  'components',
+  'navigation',
+  'screens',
+  'services',
+  'state',
+].map((name) => `<rootDir>/test/${name}/`)
+
+const ES_MODULE_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@react-three',
+  '@likashefqet',
+  '@formatjs',
+  '@expo',
+  'expo',
+  'marked',
+  'nativewind',
+  'satellite.js',
+  'standard-navigation',
+  'suncalc',
+  'three',
+]
+const transformIgnorePatterns = [`/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`]
+
+export const nodeProject = {
+  displayName: 'node',
+  testEnvironment: 'node',
+  testMatch: ['<rootDir>/test/**/*.test.js'],
+  testPathIgnorePatterns: [...NATIVE_TEST_DIRECTORIES, '<rootDir>/test/reference/'],
+  transformIgnorePatterns,
+}
+
+function createNativeProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: NATIVE_TEST_DIRECTORIES.map((directory) => `${directory}**/*.test.js`),
+    transformIgnorePatterns,
+  }
+}
+
+export default {
+  projects: [nodeProject, createNativeProject('ios'), createNativeProject('android')],
+  testTimeout: 60_000,
+}
