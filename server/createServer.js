@@ -1,9 +1,7 @@
-import cors from '@fastify/cors'
 import rateLimit from '@fastify/rate-limit'
 import Fastify, { LogController } from 'fastify'
 import { STATUS_CODES } from 'node:http'
 import { APOD_LANGUAGE, APOD_PATH, TRANSLATION_PATH } from '../contracts/apod.js'
-import { FETCHED_AT_HEADER } from '../contracts/common.js'
 import { FEEDS } from '../contracts/feeds.js'
 import { MINUTE_MS, SECOND_MS } from '../utils/time.js'
 import { createApodCaches, getTranslationKey } from './apodCaches.js'
@@ -26,6 +24,7 @@ function handleError(error, request, reply) {
   const statusCode = isExpected ? error.statusCode : 500
   const message = isExpected ? error.message : 'Unexpected server error'
   if (!reply.hasHeader('cache-control')) reply.header('cache-control', 'no-store')
+  reply.header('access-control-allow-origin', '*')
   reply.code(statusCode).send({ statusCode, error: STATUS_CODES[statusCode], message })
 }
 
@@ -80,7 +79,6 @@ export async function createServer(
       serializers: { req: ({ method }) => ({ method }) },
     },
   })
-  await server.register(cors, { methods: ['GET'], exposedHeaders: [FETCHED_AT_HEADER] })
   await server.register(rateLimit, {
     max: config.RATE_LIMIT_PER_MINUTE,
     timeWindow: MINUTE_MS,

@@ -3,15 +3,21 @@ import { HOUR_MS } from '../utils/time.js'
 import { FeedError } from './errors.js'
 
 const MAX_UTC_OFFSET_MS = 14 * HOUR_MS
+const dateSchema = apodSchema.shape.date
 
 /** Accepts every date from the first entry to the latest local date on Earth. */
 export function parseDateParameter(date, timeMs) {
-  const maxDate = new Date(timeMs + MAX_UTC_OFFSET_MS).toISOString().slice(0, 10)
-  if (!apodSchema.shape.date.safeParse(date).success || date < FIRST_APOD_DATE || date > maxDate) {
-    const message = `Parameter date must be YYYY-MM-DD, from ${FIRST_APOD_DATE} to ${maxDate}`
-    throw new FeedError(message, { statusCode: 400 })
+  const maxTimeMs = timeMs + MAX_UTC_OFFSET_MS
+  if (
+    dateSchema.safeParse(date).success &&
+    date >= FIRST_APOD_DATE &&
+    Date.parse(date) <= maxTimeMs
+  ) {
+    return date
   }
-  return date
+  const maxDate = new Date(maxTimeMs).toISOString().slice(0, 10)
+  const message = `Parameter date must be YYYY-MM-DD, from ${FIRST_APOD_DATE} to ${maxDate}`
+  throw new FeedError(message, { statusCode: 400 })
 }
 
 export function parseLanguageParameter(lang) {

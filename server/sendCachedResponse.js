@@ -20,27 +20,39 @@ async function waitForEntry(cache, key, timeoutMs) {
   }
 }
 
+// Writing to the Node response skips Fastify's per-header normalization and send pipeline, which
+// are most of the cost of a cache hit.
+function writeResponse(request, reply, { body, etag, fetchedAt }, maxAge) {
+  const headers = {
+    'access-control-allow-origin': '*',
+    'access-control-expose-headers': FETCHED_AT_HEADER,
+    'cache-control': `public, max-age=${maxAge}, stale-if-error=${STALE_IF_ERROR_SECONDS}`,
+    etag,
+    [FETCHED_AT_HEADER]: fetchedAt,
+  }
+  reply.hijack()
+  // The header can be a list, and a CDN that compresses the body adds the weak prefix.
+  if (request.headers['if-none-match']?.includes(etag)) {
+    reply.raw.writeHead(304, headers).end()
+    return
+  }
+  headers['content-type'] = 'application/json; charset=utf-8'
+  headers['content-length'] = body.length
+  reply.raw.writeHead(200, headers).end(body)
+}
+
 function sendEntry(request, reply, { response, error, reloadTimeMs }, timeMs) {
   const reloadSeconds = Math.max(1, Math.ceil((reloadTimeMs - timeMs) / SECOND_MS))
   const maxAge = error ? Math.min(reloadSeconds, DEGRADED_MAX_AGE_SECONDS) : reloadSeconds
-  if (!response) {
-    if (error.statusCode === 404) reply.header('cache-control', `public, max-age=${maxAge}`)
-    else reply.header('retry-after', reloadSeconds)
-    return reply.send(error)
-  }
-  reply
-    .header('cache-control', `public, max-age=${maxAge}, stale-if-error=${STALE_IF_ERROR_SECONDS}`)
-    .header('etag', response.etag)
-    .header(FETCHED_AT_HEADER, response.fetchedAt)
-  // The header can be a list, and a CDN that compresses the body adds the weak prefix.
-  if (request.headers['if-none-match']?.includes(response.etag)) return reply.code(304).send()
-  return reply.type('application/json; charset=utf-8').send(response.body)
+  if (response) return writeResponse(request, reply, response, maxAge)
+  if (error.statusCode === 404) reply.header('cache-control', `public, max-age=${maxAge}`)
+  else reply.header('retry-after', reloadSeconds)
+  throw error
 }
 
-/** A cache hit is sent synchronously, because awaiting a reply adds stream listeners to it. */
+/** Returns a promise only on a cache miss. */
 export function sendCachedResponse(request, reply, { cache, key, timeoutMs, getTimeMs }) {
   const send = (entry) => sendEntry(request, reply, entry, getTimeMs())
   const currentEntry = cache.getCurrentEntry(key)
-  if (!currentEntry) return waitForEntry(cache, key, timeoutMs).then(send)
-  send(currentEntry)
+  return currentEntry ? send(currentEntry) : waitForEntry(cache, key, timeoutMs).then(send)
 }
