@@ -19,3 +19,9 @@ export function createLocation({ latitude, longitude, timeZone }) {
     timeZone: candidates.find(isValidTimeZone) ?? getNauticalTimeZone(longitude),
   }
 }
+
+/** Rounds a device position to about 1 km, since no calculation needs more. */
+export function createCoarseLocation({ latitude, longitude }) {
+  const roundDegrees = (degrees) => Math.round(degrees * 100) / 100
+  return createLocation({ latitude: roundDegrees(latitude), longitude: roundDegrees(longitude) })
+}

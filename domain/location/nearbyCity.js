@@ -7,7 +7,7 @@ const NEARBY_DISTANCE_KM = 30
 const URBAN_DISTANCE_KM = 6
 
 /** The flat-Earth approximation, which is accurate over tens of kilometres. */
-function getDistanceKm(first, second) {
+export function getDistanceKm(first, second) {
   const northDegrees = second.latitude - first.latitude
   const eastDegrees =
     normalizeLongitude(second.longitude - first.longitude) * Math.cos(toRadians(first.latitude))
