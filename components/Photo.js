@@ -1,0 +1,58 @@
+import { Image } from 'expo-image'
+import { useId } from 'react'
+import { StyleSheet, View } from 'react-native'
+import Svg, { FeColorMatrix, Filter, Image as SvgImage } from 'react-native-svg'
+
+import { LUMINANCE_WEIGHTS, NIGHT_TINT } from './theme.js'
+import { useTheme } from './ThemeProvider.js'
+
+const NIGHT_MATRIX = [
+  ...NIGHT_TINT.flatMap((tint) => [...LUMINANCE_WEIGHTS.map((weight) => weight * tint), 0, 0]),
+  ...[0, 0, 0, 1, 0],
+].join(' ')
+
+const ASPECT_RATIO_RULES = { cover: 'xMidYMid slice', contain: 'xMidYMid meet', fill: 'none' }
+
+// iOS has no style filter that tints, so night mode draws the image through SVG.
+function NightImage({ source, fit, onLoad }) {
+  const filterId = `night${useId().replace(/\W/g, '')}`
+  return (
+    <Svg width="100%" height="100%">
+      <Filter id={filterId} colorInterpolationFilters="sRGB">
+        <FeColorMatrix type="matrix" values={NIGHT_MATRIX} />
+      </Filter>
+      <SvgImage
+        href={source}
+        width="100%"
+        height="100%"
+        preserveAspectRatio={ASPECT_RATIO_RULES[fit]}
+        filter={`url(#${filterId})`}
+        onLoad={onLoad}
+      />
+    </Svg>
+  )
+}
+
+/** An image that fills its parent, red in night mode. It is decorative unless it has a `label`. */
+export default function Photo({ source, fit = 'cover', label, onLoad, onError }) {
+  const { isNight } = useTheme()
+  const accessibility = label
+    ? { accessible: true, role: 'img', 'aria-label': label }
+    : { 'aria-hidden': true }
+  return (
+    <View className="pointer-events-none absolute inset-0" {...accessibility}>
+      {isNight ? (
+        <NightImage source={source} fit={fit} onLoad={onLoad} />
+      ) : (
+        <Image
+          source={source}
+          contentFit={fit}
+          alt=""
+          style={StyleSheet.absoluteFill}
+          onLoad={onLoad}
+          onError={onError}
+        />
+      )}
+    </View>
+  )
+}

@@ -1,0 +1,122 @@
+export default {
+  back: 'Retour',
+  close: 'Fermer',
+  cancel: 'Annuler',
+  continue: 'Continuer',
+  done: 'Terminé',
+  retry: 'Réessayer',
+  pro: 'Pro',
+  nightMode: 'Mode nuit',
+  clearSearch: 'Effacer la recherche',
+  previousMonth: 'Mois précédent',
+  nextMonth: 'Mois suivant',
+  tabs: {
+    Home: 'Accueil',
+    Explore: 'Explorer',
+    Learn: 'Apprendre',
+    Quizzes: 'Quiz',
+    Tonight: 'Ce soir',
+  },
+  duration: {
+    minutes: '{{minutes}} min',
+    hours: '{{hours}} h',
+    hoursMinutes: '{{hours}} h {{minutes}} min',
+  },
+  age: {
+    now: 'à l’instant',
+    minutes: 'il y a {{minutes}} min',
+    hours: 'il y a {{hours}} h',
+    days_one: 'il y a {{count, number}} jour',
+    days_other: 'il y a {{count, number}} jours',
+  },
+  categories: {
+    astronomy: 'Astronomie',
+    cosmology: 'Cosmologie',
+    'black-holes': 'Trous noirs',
+    galaxies: 'Galaxies',
+    exoplanets: 'Exoplanètes',
+    nebulae: 'Nébuleuses',
+    'space-exploration': 'Exploration spatiale',
+    astrobiology: 'Astrobiologie',
+    'observation-techniques': 'Observation',
+    'space-technology': 'Technologie spatiale',
+  },
+  levels: {
+    beginner: 'Débutant',
+    intermediate: 'Intermédiaire',
+    advanced: 'Avancé',
+    expert: 'Expert',
+  },
+  bodies: {
+    sun: 'Soleil',
+    mercury: 'Mercure',
+    venus: 'Vénus',
+    earth: 'Terre',
+    moon: 'Lune',
+    mars: 'Mars',
+    jupiter: 'Jupiter',
+    saturn: 'Saturne',
+    uranus: 'Uranus',
+    neptune: 'Neptune',
+  },
+  compassLetters: {
+    n: 'N',
+    ne: 'NE',
+    e: 'E',
+    se: 'SE',
+    s: 'S',
+    sw: 'SO',
+    w: 'O',
+    nw: 'NO',
+  },
+  inDirection: {
+    n: 'au nord',
+    ne: 'au nord-est',
+    e: 'à l’est',
+    se: 'au sud-est',
+    s: 'au sud',
+    sw: 'au sud-ouest',
+    w: 'à l’ouest',
+    nw: 'au nord-ouest',
+  },
+  recovery: {
+    title: 'Un problème est survenu',
+    message:
+      'Space Guide a rencontré un problème. Tout ce que vous avez enregistré est toujours sur cet appareil.',
+    restart: 'Relancer',
+  },
+  storage: {
+    saveFailed:
+      'Vos dernières modifications ne sont pas encore enregistrées. Libérez de l’espace sur cet appareil ; nous réessayons.',
+    problemTitle: 'Certaines données sont illisibles',
+    restIsSafe:
+      'Tout le reste est intact. Si vous avez une sauvegarde, vous pouvez l’importer dans les réglages.',
+    causes: {
+      damaged:
+        '{{name}} : les données sont endommagées. Nous en avons gardé une copie et sommes repartis de zéro.',
+      newer:
+        '{{name}} : données d’une version plus récente de l’app. Nous en avons gardé une copie ; mettez l’app à jour avant de continuer.',
+      inaccessible:
+        '{{name}} : l’appareil n’a pas pu lire les données, nous n’y touchons donc pas. Fermez puis rouvrez l’app pour réessayer.',
+    },
+    records: {
+      settings: 'Réglages',
+      progress: 'Progression',
+      articles: 'Lectures et favoris',
+      plans: 'Séances',
+      entitlement: 'Statut Pro',
+      alerts: 'Alertes',
+      feeds: 'Données en direct',
+    },
+  },
+  notFound: {
+    title: 'Rien à observer ici',
+    message: 'Ce lien ne mène à rien dans Space Guide.',
+    goBack: 'Revenir',
+  },
+  locked: {
+    message:
+      'Ce contenu fait partie de Space Guide Pro, avec tous les articles, niveaux et missions.',
+    unlock: 'Débloquer avec Pro',
+  },
+}

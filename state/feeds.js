@@ -1,0 +1,3 @@
+export function FeedsProvider({ children }) {
+  return children
+}

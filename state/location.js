@@ -1,0 +1,3 @@
+export function DeviceLocationUpdater({ children }) {
+  return children
+}

@@ -1,0 +1,3 @@
+export function PlansProvider({ children }) {
+  return children
+}

@@ -1,0 +1,6 @@
+import { createStateContext } from './createStateContext.js'
+
+export const [ServicesProvider, useServices] = createStateContext(
+  'Services',
+  ({ services }) => services
+)
