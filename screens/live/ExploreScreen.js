@@ -1,0 +1,8 @@
+import { useTranslation } from 'react-i18next'
+
+import Screen from '../../components/Screen.js'
+
+export default function ExploreScreen() {
+  const { t } = useTranslation()
+  return <Screen isTopLevel title={t('common:tabs.Explore')} />
+}

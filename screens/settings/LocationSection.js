@@ -1,0 +1,3 @@
+export default function LocationSection() {
+  return null
+}
