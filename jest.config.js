@@ -14,7 +14,6 @@ const ES_MODULE_PACKAGES = [
   '@react-navigation',
   '@react-three',
   '@likashefqet',
-  '@formatjs',
   '@expo',
   'expo',
   'marked',
@@ -40,10 +39,16 @@ function createNativeProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: NATIVE_TEST_DIRECTORIES.map((directory) => `${directory}**/*.test.js`),
     transformIgnorePatterns,
+    setupFilesAfterEnv: ['<rootDir>/test/support/setupNative.js'],
+    moduleNameMapper: {
+      '\\.css$': '<rootDir>/test/support/styleSheetStub.js',
+      '^@react-three/fiber$': '@react-three/fiber/native',
+    },
   }
 }
 
 export default {
   projects: [nodeProject, createNativeProject('ios'), createNativeProject('android')],
+  globalSetup: '<rootDir>/test/support/buildContent.js',
   testTimeout: 60_000,
 }

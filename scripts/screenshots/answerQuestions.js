@@ -1,0 +1,25 @@
+import { listQuestions } from '../../content/catalogue.js'
+import { CATEGORIES, LEVELS } from '../../domain/learn/taxonomy.js'
+
+const DOUBLE_TAP_CLEARANCE_MS = 400
+
+/** Answers the question on screen and leaves its feedback open. */
+export async function answerQuestion({ page, language, press }, isCorrect) {
+  const prompt = await page.getByTestId('prompt').textContent()
+  const { options, correctIndex } = CATEGORIES.flatMap((category) =>
+    LEVELS.flatMap((level) => listQuestions({ category, level }, language))
+  ).find((question) => question.prompt === prompt)
+  await page.waitForTimeout(DOUBLE_TAP_CLEARANCE_MS)
+  await press(options[isCorrect ? correctIndex : (correctIndex + 1) % 4])
+}
+
+/** Answers and continues once for each boolean of `results`. */
+export async function answerQuestions(driver, results) {
+  const { page, t } = driver
+  const continueLabel = new RegExp(`^(${t('common:continue')}|${t('quiz:seeResult')})$`)
+  for (const isCorrect of results) {
+    await answerQuestion(driver, isCorrect)
+    await page.waitForTimeout(DOUBLE_TAP_CLEARANCE_MS)
+    await driver.press(continueLabel)
+  }
+}

@@ -1,0 +1,117 @@
+import { ARTICLES, getArticleTitle } from '../../../content/catalogue.js'
+import { buildRecord } from '../../../dev/scenarios.js'
+import { progressRecord } from '../../../state/records/progressRecord.js'
+import { answerQuestion, answerQuestions } from '../answerQuestions.js'
+
+const QUIZ_PATH = 'quiz/galaxies/beginner'
+
+const searchFor = (text) => (driver) =>
+  driver.fill(driver.t('learn:search.all', { total: ARTICLES.length }), text)
+
+const scrollToText = (key) => (driver) => driver.scrollTo(driver.t(key))
+
+async function openLongestTitle({ page, language }) {
+  const getLength = ({ id }) => getArticleTitle(id, language).length
+  const [{ id }] = ARTICLES.toSorted((first, second) => getLength(second) - getLength(first))
+  await page.goto(new URL(`/article/${id}`, page.url()).href)
+  await page.getByTestId('article-scroll').waitFor()
+}
+
+export default [
+  { name: 'home', path: '' },
+  { name: 'home-first-run', path: '', scenario: 'fresh' },
+  { name: 'home-first-run-offline', path: '', scenario: 'fresh', options: { isOnline: false } },
+  { name: 'storage-damaged', path: '', scenario: 'damaged' },
+  {
+    name: 'storage-save-failed',
+    path: 'article/big-bang',
+    async run({ page, press, t }) {
+      await page.evaluate(() => {
+        Storage.prototype.setItem = () => {
+          throw new Error('Simulated write failure')
+        }
+      })
+      await press(
+        new RegExp(`${t('learn:reader.addBookmark')}|${t('learn:reader.removeBookmark')}`)
+      )
+    },
+  },
+  { name: 'learn', path: 'learn' },
+  { name: 'learn-search', path: 'learn', run: searchFor('hubble') },
+  { name: 'learn-search-empty', path: 'learn', run: searchFor('zzyzx') },
+  { name: 'learn-category', path: 'learn/astronomy' },
+  {
+    name: 'learn-category-locked',
+    path: 'learn/astronomy',
+    run: scrollToText('common:levels.intermediate'),
+  },
+  { name: 'learn-bookmarks', path: 'bookmarks' },
+  { name: 'learn-bookmarks-empty', path: 'bookmarks', scenario: 'fresh' },
+  { name: 'article', path: 'article/andromeda', scenario: 'fresh' },
+  { name: 'article-longest-title', path: 'learn', isPro: true, run: openLongestTitle },
+  {
+    name: 'article-table',
+    path: 'article/rocky-planets',
+    run: ({ page }) =>
+      page.getByTestId('article-scroll').evaluate((element) => element.scroll(0, 420)),
+  },
+  {
+    name: 'article-end',
+    path: 'article/andromeda',
+    scenario: 'fresh',
+    run: scrollToText('learn:reader.nextArticle'),
+  },
+  { name: 'article-locked', path: 'article/venus' },
+  { name: 'article-not-found', path: 'article/unknown' },
+  { name: 'quizzes', path: 'quizzes' },
+  { name: 'quizzes-pro', path: 'quizzes', scenario: 'fresh', isPro: true },
+  { name: 'quiz-question', path: QUIZ_PATH },
+  { name: 'quiz-correct', path: QUIZ_PATH, run: (driver) => answerQuestion(driver, true) },
+  {
+    name: 'quiz-wrong',
+    path: QUIZ_PATH,
+    async run(driver) {
+      await answerQuestions(driver, [true, true])
+      await answerQuestion(driver, false)
+    },
+  },
+  { name: 'quiz-leave', path: QUIZ_PATH, run: ({ press, t }) => press(t('common:close')) },
+  {
+    name: 'quiz-result-rank-up',
+    path: QUIZ_PATH,
+    scenario: 'fresh',
+    getRecords: () => [buildRecord(progressRecord, { xp: 460 })],
+    run: (driver) => answerQuestions(driver, Array(10).fill(true)),
+  },
+  { name: 'challenge', path: 'challenge' },
+  {
+    name: 'challenge-result',
+    path: 'challenge',
+    run: (driver) => answerQuestions(driver, [true, false, true, true, false]),
+  },
+  { name: 'review', path: 'review' },
+  { name: 'review-empty', path: 'review', scenario: 'fresh' },
+  { name: 'progress', path: 'progress' },
+  { name: 'progress-first-run', path: 'progress', scenario: 'fresh' },
+  { name: 'progress-missions', path: 'progress', run: scrollToText('progress:missions') },
+  { name: 'progress-activity', path: 'progress', run: scrollToText('progress:activity') },
+  {
+    name: 'progress-badge',
+    path: 'progress',
+    run: ({ press, t }) => press(t('progress:badges.flawless')),
+  },
+  {
+    name: 'progress-all-badges',
+    path: 'progress',
+    scenario: 'tenYears',
+    isPro: true,
+    run: ({ press, t }) => press(t('progress:showAllBadges')),
+  },
+  {
+    name: 'progress-mission',
+    path: 'progress',
+    scenario: 'fresh',
+    run: ({ press, t }) => press(t('progress:missionTitles.accuracy', { target: 80 })),
+  },
+  { name: 'settings', path: 'settings' },
+]

@@ -1,0 +1,2 @@
+// Metro compiles global.css for NativeWind; tests do not need its styles.
+export default {}
