@@ -1,1 +1,55 @@
-export default {}
+export default {
+  title: 'Location',
+  set: 'Set your location',
+  change: 'Change location: {{name}}',
+  remove: 'Remove this location',
+  promptTitle: 'Where are you watching from?',
+  purpose: 'Used for tonight’s sky, space station passes and aurora.',
+  privacy: 'Your location stays on this device.',
+  sources: {
+    device: 'From this device',
+    manual: 'Chosen by you',
+  },
+  useDevice: 'Use my location',
+  locating: 'Finding you…',
+  openSettings: 'Settings',
+  deviceErrors: {
+    denied: 'Location access is off. Enter your coordinates or choose a city instead.',
+    unavailable: 'We couldn’t find you. Check that location services are on, or choose a city.',
+    timeout: 'That took too long. Try again near a window, or choose a city.',
+  },
+  chooseManually: 'Enter a city or coordinates',
+  method: 'How to enter your location',
+  methods: {
+    city: 'City',
+    coordinates: 'Coordinates',
+  },
+  searchCity: 'Search for a city',
+  searchHint: 'Works offline. The nearest town is close enough.',
+  noCity: 'No city by that name. Try a larger town nearby, or enter coordinates.',
+  example: 'e.g. {{example}}',
+  pasteHint: 'You can paste both coordinates from a map into either field.',
+  useCoordinates: 'Use these coordinates',
+  latitude: {
+    label: 'Latitude',
+    hemisphere: 'North or south',
+    errors: {
+      empty: 'Enter a latitude.',
+      invalid: 'Enter the latitude in degrees, like {{example}}.',
+      outOfRange: 'Latitude goes up to 90° north or south.',
+      wrongAxis: 'A latitude is north or south. This looks like a longitude.',
+      conflictingSign: 'The sign and the letter disagree: minus means south. Keep only one.',
+    },
+  },
+  longitude: {
+    label: 'Longitude',
+    hemisphere: 'East or west',
+    errors: {
+      empty: 'Enter a longitude.',
+      invalid: 'Enter the longitude in degrees, like {{example}}.',
+      outOfRange: 'Longitude goes up to 180° east or west.',
+      wrongAxis: 'A longitude is east or west. This looks like a latitude.',
+      conflictingSign: 'The sign and the letter disagree: minus means west. Keep only one.',
+    },
+  },
+}
