@@ -3,12 +3,11 @@ import Fastify from 'fastify'
 import { readFile } from 'node:fs/promises'
 import { setTimeout as delay } from 'node:timers/promises'
 import { FETCHED_AT_HEADER } from '../../contracts/common.js'
-import { buildFeedResponse, FAKE_SERVER_MODES } from './fixtures/index.js'
+import { buildFeedResponse, FAKE_SERVER_MODES, SLOW_RESPONSE_DELAY_MS } from './fixtures/index.js'
 import { PICTURES } from './fixtures/pictures.js'
 
 // Relative to the repository root, the working directory of every npm script.
 const COVER_DIRECTORY = 'assets/covers'
-const SLOW_RESPONSE_DELAY_MS = 4000
 const CONTROL_PATTERN = new RegExp(`^(${FAKE_SERVER_MODES.join('|')})(?:@(\\d{1,13}))?$`)
 
 async function handleFeedRequest(request, reply) {
