@@ -1,8 +1,43 @@
 import { useTranslation } from 'react-i18next'
+import { useWindowDimensions, View } from 'react-native'
 
+import Notice from '../../components/Notice.js'
 import Screen from '../../components/Screen.js'
+import Section from '../../components/Section.js'
+import SolarSystemCard from '../../components/SolarSystemCard.js'
+import { useFeeds } from '../../state/feeds.js'
+import IssTile from './IssTile.js'
+import { AsteroidsTile, AuroraTile, CrewTile, LaunchesTile } from './liveTiles.js'
+
+const MIN_TWO_COLUMN_WIDTH = 280
 
 export default function ExploreScreen() {
   const { t } = useTranslation()
-  return <Screen isTopLevel title={t('common:tabs.Explore')} />
+  const feeds = Object.values(useFeeds())
+  const { width, fontScale } = useWindowDimensions()
+  const rowClasses = width / fontScale >= MIN_TWO_COLUMN_WIDTH ? 'flex-row gap-3' : 'gap-3'
+  return (
+    <Screen
+      isTopLevel
+      title={t('common:tabs.Explore')}
+      onRefresh={() => feeds.forEach((feed) => feed.refresh())}
+      isRefreshing={feeds.some((feed) => feed.isRefreshing)}
+    >
+      <SolarSystemCard />
+      <Section title={t('live:title')}>
+        {feeds.some((feed) => feed.isOffline) && (
+          <Notice icon="cloud-offline" message={t('live:feed.offlineHub')} />
+        )}
+        <IssTile />
+        <View className={rowClasses}>
+          <LaunchesTile />
+          <AuroraTile />
+        </View>
+        <View className={rowClasses}>
+          <AsteroidsTile />
+          <CrewTile />
+        </View>
+      </Section>
+    </Screen>
+  )
 }

@@ -1,0 +1,44 @@
+import { Zoomable } from '@likashefqet/react-native-image-zoom'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import Photo from '../../components/Photo.js'
+import Screen from '../../components/Screen.js'
+import Text from '../../components/Text.js'
+import { useArchiveImage } from '../../state/dailyImage.js'
+
+const MAX_SCALE = 6
+
+export default function ImageViewerScreen({ route }) {
+  const { t } = useTranslation()
+  const { entry, imageUri } = useArchiveImage(route.params.date)
+  // The large file is downloaded only for someone who zooms; the small one stays beneath it.
+  const [hasZoomed, setHasZoomed] = useState(false)
+  return (
+    <Screen
+      isModal
+      isScrollable={false}
+      title={entry?.title}
+      footer={
+        <Text variant="caption" tone="muted" className="text-center">
+          {t('dailyImage:zoomHint')}
+        </Text>
+      }
+    >
+      <View className="flex-1 overflow-hidden">
+        {entry && (
+          <Zoomable
+            isDoubleTapEnabled
+            maxScale={MAX_SCALE}
+            onPinchStart={() => setHasZoomed(true)}
+            onDoubleTap={() => setHasZoomed(true)}
+          >
+            <Photo source={{ uri: imageUri }} fit="contain" label={entry.title} />
+            {hasZoomed && entry.hdUrl && <Photo source={{ uri: entry.hdUrl }} fit="contain" />}
+          </Zoomable>
+        )}
+      </View>
+    </Screen>
+  )
+}

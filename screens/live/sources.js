@@ -1,0 +1,5 @@
+export const SOURCES = {
+  launchLibrary: 'The Space Devs',
+  swpc: 'NOAA SWPC',
+  neoWs: 'NASA/JPL NeoWs',
+}
