@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo, useRef } from 'react'
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react'
 
 import { useIsForeground } from './appState.js'
 import { createStateContext } from './createStateContext.js'
@@ -6,18 +6,20 @@ import { entitlementRecord } from './records/entitlementRecord.js'
 import { useServices } from './services.js'
 import { useRecord } from './storage.js'
 
-/** `{ isPro, entitlement, purchasePro(productId), restorePro() }` */
+/** `{ isPro, entitlement, hasPendingPurchase, purchasePro(productId), restorePro() }` */
 export const [EntitlementProvider, useEntitlement] = createStateContext(
   'Entitlement',
   function useValue() {
     const { billing, clock } = useServices()
     const [entitlement, updateData] = useRecord(entitlementRecord)
     const isForeground = useIsForeground()
+    const [hasPendingPurchase, setHasPendingPurchase] = useState(false)
     const revisionRef = useRef(0)
 
     const saveEntitlement = useCallback(
-      ({ isPro, productId, expiresAt }) => {
+      ({ isPro, productId, expiresAt, isPending }) => {
         revisionRef.current++
+        setHasPendingPurchase(isPending)
         const checkedAt = new Date(clock.getTimeMs()).toISOString()
         updateData(() => ({ isPro, productId, expiresAt, checkedAt }))
       },
@@ -41,6 +43,7 @@ export const [EntitlementProvider, useEntitlement] = createStateContext(
       () => ({
         isPro: entitlement.isPro,
         entitlement,
+        hasPendingPurchase,
 
         /** Resolves to `purchased`, `pending`, `cancelled` or `failed`. */
         async purchasePro(productId) {
@@ -56,7 +59,7 @@ export const [EntitlementProvider, useEntitlement] = createStateContext(
           return result.isPro
         },
       }),
-      [billing, entitlement, saveEntitlement]
+      [billing, entitlement, hasPendingPurchase, saveEntitlement]
     )
   }
 )
