@@ -1,6 +1,9 @@
 import { DAY_MS, HOUR_MS, SECOND_MS } from '../../utils/time.js'
 import { findVisiblePasses } from './passes.js'
 
+/** The ISS orbit is inclined by 51.6°, and the station is above 10° within 12.5° of its track. */
+export const MAXIMUM_OBSERVER_LATITUDE = 64
+
 const FORECAST_DURATION_MS = 7 * DAY_MS
 
 // A shorter pass is over before anyone can find the station.

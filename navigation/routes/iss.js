@@ -1,4 +1,9 @@
 export const issRoutes = {
+  Iss: {
+    tab: 'ExploreTab',
+    path: 'iss',
+    getComponent: () => require('../../screens/live/IssScreen.js').default,
+  },
   Location: {
     tab: 'HomeTab',
     path: 'settings/location',

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native'
+import { act, fireEvent, screen } from '@testing-library/react-native'
 import { Linking } from 'react-native'
 
 import { ROME_SETTINGS } from '../../../dev/scenarios.js'
@@ -78,7 +78,7 @@ test('a late device position does not replace a city selected meanwhile', async 
   const app = await openLocationScreen()
   let resolvePosition
   app.services.location.getPosition = () => new Promise((resolve) => (resolvePosition = resolve))
-  await press('Use my location')
+  fireEvent.press(screen.getByText('Use my location'))
   await fillField('Search for a city', 'Tromso')
   await press('Tromsø')
   await act(async () => resolvePosition({ coordinates: { latitude: 1, longitude: 2 } }))
