@@ -6,7 +6,7 @@ import { articlesRecord } from './records/articlesRecord.js'
 import { useServices } from './services.js'
 import { useRecord } from './storage.js'
 
-function createActions(updateData, clock) {
+export function createArticleActions(updateData, clock) {
   const getIsoTime = () => new Date(clock.getTimeMs()).toISOString()
 
   function updateArticle(articleId, getChanges) {
@@ -30,7 +30,7 @@ function createActions(updateData, clock) {
 export const [ArticlesProvider, useArticles] = createStateContext('Articles', function useValue() {
   const { clock } = useServices()
   const [statesById, updateData] = useRecord(articlesRecord)
-  const actions = useMemo(() => createActions(updateData, clock), [updateData, clock])
+  const actions = useMemo(() => createArticleActions(updateData, clock), [updateData, clock])
   return useMemo(
     () => ({
       ...actions,

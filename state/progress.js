@@ -19,7 +19,7 @@ import { useServices } from './services.js'
 import { useRecord, useStore } from './storage.js'
 
 // Each action returns the progress `{ before, after }` it, from which screens show what is new.
-function createActions({ store, clock, readCount }) {
+export function createProgressActions({ store, clock, readCount }) {
   function applyChange(getNextProgress) {
     const timeMs = clock.getTimeMs()
     const context = { timeMs, localDate: getLocalDate(timeMs, clock.getTimeZone()), readCount }
@@ -48,7 +48,7 @@ export const [ProgressProvider, useProgress] = createStateContext('Progress', fu
   const { readCount } = useArticles()
   const [progress] = useRecord(progressRecord)
   const actions = useMemo(
-    () => createActions({ store, clock, readCount }),
+    () => createProgressActions({ store, clock, readCount }),
     [store, clock, readCount]
   )
 
