@@ -12,7 +12,7 @@ export default function ProgressRing({ fraction, size, strokeWidth = 8, children
   const circle = { cx: center, cy: center, r: radius, strokeWidth, fill: 'none' }
   return (
     <View className="items-center justify-center" style={{ width: size, height: size }}>
-      <View aria-hidden className="absolute -rotate-90">
+      <View aria-hidden className="absolute" style={{ transform: [{ rotate: '-90deg' }] }}>
         <Svg width={size} height={size}>
           <Circle {...circle} stroke={colors.raised} />
           {fraction > 0 && (

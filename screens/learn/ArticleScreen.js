@@ -22,6 +22,8 @@ import ArticleFooter from './ArticleFooter.js'
 import { useReadingPosition } from './useReadingPosition.js'
 import { useReadingTime } from './useReadingTime.js'
 
+const COVER_FADE_END_PERCENT = 8
+
 function ReadingProgressBar({ scrollPercent }) {
   const { colors } = useTheme()
   const scaleStyle = useAnimatedStyle(() => ({
@@ -29,6 +31,18 @@ function ReadingProgressBar({ scrollPercent }) {
   }))
   const barStyle = { height: 2, backgroundColor: colors.accentText, transformOrigin: 'left' }
   return <Animated.View style={[barStyle, scaleStyle]} />
+}
+
+// Gone before the body text scrolls over it.
+function FadingCover({ category, scrollPercent }) {
+  const fadeStyle = useAnimatedStyle(() => ({
+    opacity: Math.max(0, 1 - scrollPercent.get() / COVER_FADE_END_PERCENT),
+  }))
+  return (
+    <Animated.View style={fadeStyle}>
+      <Backdrop source={COVERS[category]} height={320} opacities={[0.15, 0.4, 1]} />
+    </Animated.View>
+  )
 }
 
 function ArticleActions({ articleId }) {
@@ -60,11 +74,14 @@ function Reader({ article, title, isFromQuiz, openArticle, onBack }) {
   )
 
   return (
-    <Screen isScrollable={false} actions={<ArticleActions articleId={id} />}>
+    <Screen
+      isScrollable={false}
+      backdrop={<FadingCover category={category} scrollPercent={scrollPercent} />}
+      actions={<ArticleActions articleId={id} />}
+    >
       <ReadingProgressBar scrollPercent={scrollPercent} />
       <ScrollView testID="article-scroll" indicatorStyle="white" {...scrollProps}>
-        <Backdrop source={COVERS[category]} height={240} opacities={[0.1, 0.5, 1]} />
-        <View className="w-full max-w-[640px] gap-5 self-center px-5 pb-8 pt-32">
+        <View className="w-full max-w-[640px] gap-5 self-center px-5 pb-14 pt-20">
           <View className="gap-2">
             <Text variant="label" tone="accentText">
               {t(`common:categories.${category}`)} · {t(`common:levels.${level}`)}

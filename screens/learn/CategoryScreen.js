@@ -21,9 +21,7 @@ function CourseSummary({ category }) {
   const { label, fraction } = useCategoryProgress(category)
   return (
     <View className="gap-2 pt-2">
-      <Text variant="heading" className="font-normal">
-        {t(`learn:descriptions.${category}`)}
-      </Text>
+      <Text variant="heading">{t(`learn:descriptions.${category}`)}</Text>
       <Text variant="caption" tone="secondary">
         {label}
       </Text>
