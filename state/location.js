@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { CITY_CATALOG } from '../assets/cities/cityCatalog.js'
 import { createCoarseLocation } from '../domain/location/location.js'
 import { findNearbyCity, getDistanceKm } from '../domain/location/nearbyCity.js'
+import { AXIS_COMPASS_POINTS } from '../domain/sky/coordinates.js'
 import { useIsForeground } from './appState.js'
 import { useLocale } from './language.js'
 import { useServices } from './services.js'
@@ -30,17 +31,29 @@ export function useLocation() {
   return { location, source, setLocation, clearLocation }
 }
 
-/** `formatCoordinates(location, fractionDigitCount)` gives "41.89° N 12.51° E". */
-export function useCoordinateFormatter() {
+/** `formatAngle(degrees, axis, fractionDigitCount)` gives "41.89° N". */
+export function useAngleFormatter() {
   const { t } = useTranslation()
   const { formatNumber } = useLocale()
   return useCallback(
-    ({ latitude, longitude }, fractionDigitCount = 2) => {
-      const formatAngle = (degrees, compassPoint) =>
-        `${formatNumber(Math.abs(degrees), fractionDigitCount)}°\u00a0${t(`common:compassLetters.${compassPoint}`)}`
-      return `${formatAngle(latitude, latitude < 0 ? 's' : 'n')} ${formatAngle(longitude, longitude < 0 ? 'w' : 'e')}`
+    (degrees, axis, fractionDigitCount) => {
+      const compassPoint = AXIS_COMPASS_POINTS[axis][degrees < 0 ? 1 : 0]
+      const letter = t(`common:compassLetters.${compassPoint}`)
+      return `${formatNumber(Math.abs(degrees), fractionDigitCount)}°\u00a0${letter}`
     },
     [t, formatNumber]
+  )
+}
+
+/** `formatCoordinates(location, fractionDigitCount)` gives "41.89° N 12.51° E". */
+export function useCoordinateFormatter() {
+  const formatAngle = useAngleFormatter()
+  return useCallback(
+    (location, fractionDigitCount = 2) =>
+      ['latitude', 'longitude']
+        .map((axis) => formatAngle(location[axis], axis, fractionDigitCount))
+        .join(' '),
+    [formatAngle]
   )
 }
 

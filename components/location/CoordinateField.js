@@ -2,23 +2,20 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { readCoordinateInput, setInputSign } from '../../domain/location/coordinateInput.js'
+import { AXIS_COMPASS_POINTS } from '../../domain/sky/coordinates.js'
 import { useLocale } from '../../state/language.js'
 import Field from '../Field.js'
 import Input from '../Input.js'
 import SegmentedControl from '../SegmentedControl.js'
 
-const AXES = {
-  latitude: { compassPoints: ['n', 's'], exampleDegrees: 41.9 },
-  longitude: { compassPoints: ['e', 'w'], exampleDegrees: 12.5 },
-}
+const EXAMPLE_DEGREES = { latitude: 41.9, longitude: 12.5 }
 
 /** `input` is `{ text, sign }`. The hemisphere control stands in for the keypad's missing minus key. */
 export default function CoordinateField({ axis, input, showsError, onChangeText, onChange }) {
   const { t } = useTranslation()
   const { formatNumber } = useLocale()
-  const { compassPoints, exampleDegrees } = AXES[axis]
   const { errorCode, sign } = readCoordinateInput(input, axis)
-  const example = formatNumber(exampleDegrees, 1)
+  const example = formatNumber(EXAMPLE_DEGREES[axis], 1)
   const error = showsError && errorCode && t(`location:${axis}.errors.${errorCode}`, { example })
   const label = t(`location:${axis}.label`)
 
@@ -40,7 +37,7 @@ export default function CoordinateField({ axis, input, showsError, onChangeText,
           label={t(`location:${axis}.hemisphere`)}
           value={sign}
           onChange={(nextSign) => onChange(setInputSign(input, axis, nextSign))}
-          options={compassPoints.map((compassPoint, index) => ({
+          options={AXIS_COMPASS_POINTS[axis].map((compassPoint, index) => ({
             value: index === 0 ? 1 : -1,
             label: t(`common:compassLetters.${compassPoint}`),
           }))}

@@ -9,7 +9,6 @@ export default {
   },
   altitude: 'Altitude',
   speed: 'Speed',
-  position: 'Position',
   unavailable: {
     title: 'Position unavailable',
     expired:
@@ -28,7 +27,7 @@ export default {
   description: 'Appears {{start}}, {{height}} and fades {{end}}.',
   heights: {
     low: 'stays low in the sky',
-    middle: 'gets about halfway up',
+    middle: 'climbs well clear of the horizon',
     high: 'passes high in the sky',
     overhead: 'passes almost overhead',
   },

@@ -10,7 +10,6 @@ export default {
   },
   altitude: 'Altitud',
   speed: 'Velocidad',
-  position: 'Posición',
   unavailable: {
     title: 'Posición no disponible',
     expired:
@@ -29,7 +28,7 @@ export default {
   description: 'Aparece {{start}}, {{height}} y desaparece {{end}}.',
   heights: {
     low: 'se mantiene baja en el cielo',
-    middle: 'llega a media altura',
+    middle: 'sube bastante sobre el horizonte',
     high: 'pasa alta en el cielo',
     overhead: 'pasa casi por el cenit',
   },

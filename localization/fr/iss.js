@@ -10,7 +10,6 @@ export default {
   },
   altitude: 'Altitude',
   speed: 'Vitesse',
-  position: 'Position',
   unavailable: {
     title: 'Position indisponible',
     expired:
@@ -29,7 +28,7 @@ export default {
   description: 'Apparaît {{start}}, {{height}} et disparaît {{end}}.',
   heights: {
     low: 'reste basse dans le ciel',
-    middle: 'monte à mi-hauteur',
+    middle: 's’élève bien au-dessus de l’horizon',
     high: 'passe haut dans le ciel',
     overhead: 'passe presque au zénith',
   },

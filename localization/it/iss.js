@@ -10,7 +10,6 @@ export default {
   },
   altitude: 'Altitudine',
   speed: 'Velocità',
-  position: 'Posizione',
   unavailable: {
     title: 'Posizione non disponibile',
     expired:
@@ -29,7 +28,7 @@ export default {
   description: 'Appare {{start}}, {{height}} e scompare {{end}}.',
   heights: {
     low: 'resta bassa nel cielo',
-    middle: 'arriva a mezza altezza',
+    middle: 'sale ben sopra l’orizzonte',
     high: 'passa alta nel cielo',
     overhead: 'passa quasi allo zenit',
   },

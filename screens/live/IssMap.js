@@ -48,15 +48,6 @@ export default function IssMap({ orbit, position, timeMs, location }) {
           <Path d={pastPath} stroke={colors.secondary} strokeWidth={1.2} strokeDasharray="2 3.5" />
           <Path d={futurePath} stroke={colors.accentText} strokeWidth={1.8} />
         </G>
-        {location && (
-          <Circle
-            {...projectToMap(location)}
-            r={3.2}
-            fill={colors.warning}
-            stroke={colors.background}
-            strokeWidth={1}
-          />
-        )}
         <Circle
           {...station}
           r={7}
@@ -66,6 +57,15 @@ export default function IssMap({ orbit, position, timeMs, location }) {
           strokeWidth={1.6}
         />
         <Circle {...station} r={4} fill={colors.primary} />
+        {location && (
+          <Circle
+            {...projectToMap(location)}
+            r={3.2}
+            fill={colors.warning}
+            stroke={colors.background}
+            strokeWidth={1}
+          />
+        )}
       </Svg>
     </View>
   )

@@ -5,7 +5,7 @@ import ValueStrip from '../../components/ValueStrip.js'
 import { getGroundPosition } from '../../domain/orbit/groundTrack.js'
 import { useNow } from '../../state/clock.js'
 import { useLocale } from '../../state/language.js'
-import { useCoordinateFormatter, useLocation } from '../../state/location.js'
+import { useAngleFormatter, useLocation } from '../../state/location.js'
 import { SECOND_MS } from '../../utils/time.js'
 import IssMap from './IssMap.js'
 import IssMapLegend from './IssMapLegend.js'
@@ -14,7 +14,7 @@ import IssMapLegend from './IssMapLegend.js'
 export default function IssPosition({ orbit }) {
   const { t } = useTranslation()
   const { formatNumber } = useLocale()
-  const formatCoordinates = useCoordinateFormatter()
+  const formatAngle = useAngleFormatter()
   const { location } = useLocation()
   const timeMs = useNow(SECOND_MS)
   const position = getGroundPosition(orbit, timeMs)
@@ -29,7 +29,10 @@ export default function IssPosition({ orbit }) {
         items={[
           { label: t('iss:altitude'), value: `${formatNumber(position.altitudeKm)} km` },
           { label: t('iss:speed'), value: `${formatNumber(position.speedKmPerSecond, 2)} km/s` },
-          { label: t('iss:position'), value: formatCoordinates(position, 1) },
+          ...['latitude', 'longitude'].map((axis) => ({
+            label: t(`location:${axis}.label`),
+            value: formatAngle(position[axis], axis, 1),
+          })),
         ]}
       />
     </>

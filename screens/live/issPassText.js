@@ -30,7 +30,8 @@ export function useIssPassText(timeZone) {
         altitude: formatNumber(pass.peakAltitude),
         duration: formatDuration(pass.endTimeMs - pass.startTimeMs),
       }),
-    formatPassRoute: (pass) => `${getLetters(pass.startAzimuth)} → ${getLetters(pass.endAzimuth)}`,
+    formatPassRoute: (pass) =>
+      [...new Set([pass.startAzimuth, pass.endAzimuth].map(getLetters))].join(' → '),
     describePass: (pass) =>
       t('iss:description', {
         start: getDirection(pass.startAzimuth),

@@ -10,7 +10,7 @@ function renderAurora(options) {
 
 test.each([
   ['2027-01-10T22:00:00+01:00', /It’s dark now.*face the northern horizon/],
-  ['2027-01-10T12:00:00+01:00', /too bright right now.*after 15:\d\d/],
+  ['2027-01-10T12:00:00+01:00', /too bright right now.*after 16:07/],
   ['2027-06-21T22:00:00+02:00', /won’t get dark enough tonight/],
 ])('during a storm at %s the note matches %s', async (time, expectedText) => {
   await renderAurora({ time })
