@@ -124,8 +124,6 @@ export const TAILWIND_THEME = {
   },
   extend: {
     borderRadius: { sheet: '20px', card: '16px', button: '12px', chip: '10px' },
-    // NativeWind's own border-hairline would also set a width on all four sides.
-    borderWidth: { hairline: null },
     fontFamily: { display: DISPLAY_FONT },
     maxWidth: { content: `${MAX_CONTENT_WIDTH}px` },
   },
