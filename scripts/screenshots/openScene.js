@@ -52,6 +52,7 @@ function createDriver(page, language) {
   return {
     page,
     language,
+    findText,
     t: createI18n(language).t,
     press: (text) => findText(text).click(),
     fill: (label, text) =>

@@ -13,6 +13,9 @@ const EXPORT_DIRECTORY = path.join(REPOSITORY_ROOT, 'dev/dist')
 const CHROMIUM_ARGUMENTS = [
   '--use-angle=swiftshader',
   '--enable-unsafe-swiftshader',
+  // SwiftShader is needed for WebGL only; the page itself draws faster without it.
+  '--disable-gpu-compositing',
+  '--disable-gpu-rasterization',
   '--disable-background-networking',
   // Subpixel antialiasing would add green and blue to red text.
   '--disable-lcd-text',
