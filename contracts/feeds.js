@@ -49,7 +49,9 @@ export const flareSchema = z.object({
 
 export const kpSchema = z.object({
   current: kpReadingSchema,
-  series: z.array(kpReadingSchema.extend({ isForecast: z.boolean() })).min(1),
+  series: z
+    .array(kpReadingSchema.extend({ isForecast: z.boolean() }))
+    .refine((series) => series.some(({ isForecast }) => !isForecast), 'expected an observation'),
   flares: z.array(flareSchema),
   // Null distinguishes "the flare upstream failed" from "no flares occurred".
   flaresFetchedAt: timestampSchema.nullable(),

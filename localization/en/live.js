@@ -54,7 +54,7 @@ export default {
   aurora: {
     title: 'Aurora',
     kp: 'Kp {{kp}}',
-    measured: 'Latest reading · {{start}}–{{end}}',
+    measured: 'Measured {{day}} {{start}}–{{end}}',
     levels: {
       quiet: 'Quiet',
       unsettled: 'Unsettled',
@@ -128,6 +128,7 @@ export default {
     showAll: 'Show all asteroids',
     emptyTitle: 'No close approaches listed',
     emptyMessage: 'Newly found asteroids are added every day.',
+    legend: 'Asteroid (not to scale)',
   },
   crew: {
     title: 'Crew',

@@ -56,7 +56,7 @@ export default {
   aurora: {
     title: 'Auroras',
     kp: 'Kp {{kp}}',
-    measured: 'Última medición · {{start}}–{{end}}',
+    measured: 'Medido {{day}} {{start}}–{{end}}',
     levels: {
       quiet: 'Tranquilo',
       unsettled: 'Inestable',
@@ -133,6 +133,7 @@ export default {
     showAll: 'Ver todos los asteroides',
     emptyTitle: 'Sin acercamientos anunciados',
     emptyMessage: 'Cada día se añaden asteroides recién descubiertos.',
+    legend: 'Asteroide (no a escala)',
   },
   crew: {
     title: 'Tripulación',

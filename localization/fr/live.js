@@ -56,7 +56,7 @@ export default {
   aurora: {
     title: 'Aurores',
     kp: 'Kp {{kp}}',
-    measured: 'Dernier relevé · {{start}}–{{end}}',
+    measured: 'Relevé {{day}} {{start}}–{{end}}',
     levels: {
       quiet: 'Calme',
       unsettled: 'Instable',
@@ -135,6 +135,7 @@ export default {
     showAll: 'Voir tous les astéroïdes',
     emptyTitle: 'Aucun passage annoncé',
     emptyMessage: 'De nouveaux astéroïdes sont ajoutés chaque jour.',
+    legend: 'Astéroïde (hors échelle)',
   },
   crew: {
     title: 'Équipages',

@@ -55,7 +55,7 @@ export default {
   aurora: {
     title: 'Aurore',
     kp: 'Kp {{kp}}',
-    measured: 'Ultima misura · {{start}}–{{end}}',
+    measured: 'Misurato {{day}} {{start}}–{{end}}',
     levels: {
       quiet: 'Calmo',
       unsettled: 'Instabile',
@@ -131,6 +131,7 @@ export default {
     showAll: 'Mostra tutti gli asteroidi',
     emptyTitle: 'Nessun passaggio in elenco',
     emptyMessage: 'Ogni giorno si aggiungono asteroidi appena scoperti.',
+    legend: 'Asteroide (non in scala)',
   },
   crew: {
     title: 'Equipaggi',

@@ -1,3 +1,4 @@
+import { useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import FeedPlaceholder from '../../components/FeedPlaceholder.js'
@@ -67,11 +68,18 @@ export default function DailyImageScreen({ navigation, route }) {
   const { today } = useClock()
   const { isLocked } = useAccess()
   const latest = useDailyImage()
-  const maxDate = latest.isUnpublished ? addDays(today, -1) : today
+  const scrollRef = useRef(null)
+  const isTodayMissing = latest.entry ? latest.entry.date < today : latest.isUnpublished
+  const maxDate = isTodayMissing ? addDays(today, -1) : today
   const archiveDate = parseArchiveDate(route.params?.date, today)
   const isDateLocked = (date) => isLocked('archiveDate', { date, today })
   const openPaywall = () => navigation.navigate('Paywall')
   const archiveNote = t('dailyImage:archiveNote', { dayCount: FREE_ARCHIVE_DAY_COUNT })
+
+  function showDate(date) {
+    navigation.setParams({ date })
+    scrollRef.current?.scrollTo({ y: 0, animated: false })
+  }
 
   function renderContent() {
     if (!archiveDate) return <LatestImage />
@@ -90,12 +98,17 @@ export default function DailyImageScreen({ navigation, route }) {
   const hasProOffer =
     latest.entry && isDateLocked(FIRST_APOD_DATE) && !isDateLocked(archiveDate ?? today)
   return (
-    <Screen title={t('dailyImage:title')}>
-      <ArchiveBar
-        date={archiveDate ?? latest.entry?.date ?? maxDate}
-        maxDate={maxDate}
-        onChangeDate={(date) => navigation.setParams({ date })}
-      />
+    <Screen
+      title={t('dailyImage:title')}
+      scrollRef={scrollRef}
+      footer={
+        <ArchiveBar
+          date={archiveDate ?? latest.entry?.date ?? maxDate}
+          maxDate={maxDate}
+          onChangeDate={showDate}
+        />
+      }
+    >
       {renderContent()}
       {hasProOffer && (
         <RowGroup className="mt-2">

@@ -28,13 +28,14 @@ export default function DailyImageCard() {
       <DailyImagePhoto imageUri={imageUri} isVideo={entry?.mediaType === 'video'} />
       {imageUri && <Scrim opacities={[0, 0.1, 0.85]} />}
       <View className="items-start">
-        {status && <Chip tone="secondary" icon={status.icon} label={status.message} />}
+        {entry && status && <Chip tone="secondary" icon={status.icon} label={status.message} />}
       </View>
       <View className="gap-1">
         <Text variant="label" tone="secondary">
           {`${t('dailyImage:title')} · ${formatDate(entry?.date ?? today, 'dayMonth')}`}
         </Text>
         {isLoading && <Skeleton className="h-6 w-52 rounded-chip" />}
+        {!entry && !isLoading && <Text variant="heading">{status?.message}</Text>}
         {entry && (
           <Text variant="title" numberOfLines={2}>
             {entry.title}

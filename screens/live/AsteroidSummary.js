@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 
 import RowGroup from '../../components/RowGroup.js'
 import SwitchRow from '../../components/SwitchRow.js'
 import ValueStrip from '../../components/ValueStrip.js'
 import { useLocale } from '../../state/language.js'
+import LegendItem from './LegendItem.js'
 
 export default function AsteroidSummary({ asteroids, isHazardousOnly, onChangeFilter }) {
   const { t } = useTranslation()
@@ -33,6 +35,17 @@ export default function AsteroidSummary({ asteroids, isHazardousOnly, onChangeFi
           onChange={onChangeFilter}
         />
       </RowGroup>
+      <View aria-hidden className="flex-row flex-wrap justify-center gap-x-4 gap-y-1">
+        <LegendItem swatchClasses="size-3 rounded-full bg-blue" label={t('common:bodies.earth')} />
+        <LegendItem
+          swatchClasses="size-1.5 rounded-full bg-secondary"
+          label={t('common:bodies.moon')}
+        />
+        <LegendItem
+          swatchClasses="size-2 rotate-45 rounded-sm bg-accent-text"
+          label={t('live:asteroids.legend')}
+        />
+      </View>
     </>
   )
 }

@@ -95,7 +95,7 @@ export default function AsteroidsScreen() {
       skeletonHeights={['h-16', 'h-20', 'h-40', 'h-40', 'h-40']}
       renderData={() => (
         <StateMessage
-          icon="scan-outline"
+          icon="telescope-outline"
           title={t('live:asteroids.emptyTitle')}
           message={t('live:asteroids.emptyMessage')}
           action={{ label: t('live:feed.refresh'), onPress: feed.refresh }}

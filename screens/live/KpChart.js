@@ -7,11 +7,12 @@ import Text from '../../components/Text.js'
 import { useTheme } from '../../components/ThemeProvider.js'
 import { KP_INTERVAL_MS, MAX_KP } from '../../contracts/feeds.js'
 import { findPeakReading, getFlareTimeMs, STORM_KP } from '../../domain/live/kp.js'
-import { useClock } from '../../state/clock.js'
+import { useClock, useNow } from '../../state/clock.js'
 import { useLocale } from '../../state/language.js'
-import { addDays } from '../../utils/calendar.js'
+import { addDays, countDaysBetween } from '../../utils/calendar.js'
 import { getLocalDate, getZonedTimeMs } from '../../utils/timeZone.js'
 import { getKpTone } from './kpTone.js'
+import LegendItem from './LegendItem.js'
 
 const FLARE_ROW_HEIGHT = 16
 const BASELINE_Y = 160
@@ -29,14 +30,13 @@ function createTimeAxis(series, timeZone) {
   const endTimeMs = Date.parse(series.at(-1).time) + KP_INTERVAL_MS
   const getPercent = (timeMs) => (100 * (timeMs - startTimeMs)) / (endTimeMs - startTimeMs)
   const getDayStart = (date) => getPercent(getZonedTimeMs(date, '00:00', timeZone))
-  const days = []
-  for (let date = getLocalDate(startTimeMs, timeZone), left = 0; left < 100;) {
-    const nextDate = addDays(date, 1)
-    const right = Math.min(100, getDayStart(nextDate))
-    days.push({ date, left, width: right - left })
-    date = nextDate
-    left = right
-  }
+  const firstDate = getLocalDate(startTimeMs, timeZone)
+  const dayCount = countDaysBetween(firstDate, getLocalDate(endTimeMs - 1, timeZone)) + 1
+  const days = Array.from({ length: dayCount }, (_, index) => {
+    const date = addDays(firstDate, index)
+    const left = Math.max(0, getDayStart(date))
+    return { date, left, width: Math.min(100, getDayStart(addDays(date, 1))) - left }
+  })
   return { getPercent, days, intervalPercent: getPercent(startTimeMs + KP_INTERVAL_MS) }
 }
 
@@ -93,22 +93,17 @@ function Plot({ series, flares, axis }) {
   )
 }
 
-function LegendItem({ swatchClasses, label }) {
-  return (
-    <View className="flex-row items-center gap-1.5">
-      <View className={swatchClasses} />
-      <Text variant="caption" tone="muted">
-        {label}
-      </Text>
-    </View>
-  )
-}
-
 function useChartSummary(series) {
   const { t } = useTranslation()
   const { formatDay, formatNumber, formatTime } = useLocale()
-  const forecastPeak = findPeakReading(series.filter(({ isForecast }) => isForecast))
-  const { kp, time } = forecastPeak ?? findPeakReading(series)
+  const timeMs = useNow()
+  const forecastPeak = findPeakReading(
+    series.filter(
+      ({ isForecast, time }) => isForecast && Date.parse(time) + KP_INTERVAL_MS > timeMs
+    )
+  )
+  const { kp, time } =
+    forecastPeak ?? findPeakReading(series.filter(({ isForecast }) => !isForecast))
   return t(forecastPeak ? 'live:aurora.forecastPeak' : 'live:aurora.observedPeak', {
     kp: formatNumber(kp, 1),
     day: formatDay(Date.parse(time), 'weekday'),

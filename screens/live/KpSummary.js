@@ -1,3 +1,4 @@
+import { useId } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg'
@@ -19,18 +20,24 @@ const CURTAIN_PATHS = [
 /** Aurora curtains whose brightness follows `kp`. */
 function Curtains({ kp }) {
   const { colors } = useTheme()
+  const gradientId = `curtain${useId().replace(/\W/g, '')}`
   return (
     <View aria-hidden className="pointer-events-none absolute inset-x-0 top-0 h-28">
       <Svg width="100%" height="100%" viewBox="0 0 360 112" preserveAspectRatio="none">
         <Defs>
-          <LinearGradient id="curtain" x1="0" y1="0" x2="0" y2="1">
+          <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
             <Stop offset="0" stopColor={colors.violet} stopOpacity={0.15} />
             <Stop offset="0.55" stopColor={colors.accentText} stopOpacity={0.45} />
             <Stop offset="1" stopColor={colors.accentText} stopOpacity={0} />
           </LinearGradient>
         </Defs>
         {CURTAIN_PATHS.map((path) => (
-          <Path key={path} d={path} fill="url(#curtain)" opacity={0.15 + (0.4 * kp) / MAX_KP} />
+          <Path
+            key={path}
+            d={path}
+            fill={`url(#${gradientId})`}
+            opacity={0.15 + (0.4 * kp) / MAX_KP}
+          />
         ))}
       </Svg>
     </View>
@@ -51,7 +58,7 @@ function KpScale({ kp }) {
 
 export default function KpSummary({ current: { kp, time } }) {
   const { t } = useTranslation()
-  const { formatNumber, formatTime } = useLocale()
+  const { formatDay, formatNumber, formatTime } = useLocale()
   const level = getKpLevel(kp)
   const startTimeMs = Date.parse(time)
   return (
@@ -60,6 +67,7 @@ export default function KpSummary({ current: { kp, time } }) {
       <View>
         <Text variant="label" tone="secondary">
           {t('live:aurora.measured', {
+            day: formatDay(startTimeMs, 'weekdayShort'),
             start: formatTime(startTimeMs),
             end: formatTime(startTimeMs + KP_INTERVAL_MS),
           })}

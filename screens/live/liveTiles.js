@@ -51,7 +51,7 @@ export function AsteroidsTile() {
     <LiveTile
       feed={feed}
       routeName="Asteroids"
-      icon="scan-outline"
+      icon="warning-outline"
       label={t('live:asteroids.title')}
       value={feed.data && formatNumber(listCurrentAsteroids(feed.data, today, timeZone).length)}
       detail={feed.data && t('live:asteroids.period')}

@@ -12,11 +12,12 @@ function expectPicture(date, label) {
   expect(screen.getByText(`Picture of the day · ${label}`)).toBeOnTheScreen()
 }
 
-test('returning to Home after midnight shows the new date', async () => {
+test('returning to Home after midnight shows the new image and challenge', async () => {
   await renderApp(LOS_ANGELES)
   expectPicture('2027-01-10', '10 Jan')
   await resumeAppAt('2027-01-11T00:01:00-08:00')
   expectPicture('2027-01-11', '11 Jan')
+  expect(screen.getByText(/^11 Jan · 5 questions/)).toBeOnTheScreen()
 })
 
 test('Home rolls over while it stays open', async () => {
@@ -31,6 +32,7 @@ describe('before NASA has published the new date', () => {
     await renderApp(ROME)
     await resumeAppAt('2027-01-11T00:01:00+01:00')
     expect(screen.getByText('The 11 Jan picture arrives at about 06:05')).toBeOnTheScreen()
+    expect(screen.getByText(/^11 Jan · 5 questions/)).toBeOnTheScreen()
     expectPicture('2027-01-10', '10 Jan')
   })
 
