@@ -7,15 +7,21 @@ const MAXIMUM_QUERY_LENGTH = 100
 // A shorter query is more likely the start of a large city's name than all of a small town's.
 const MINIMUM_EXACT_MATCH_LENGTH = 4
 
-/** Whole names first, then names that start with `key`, then later words; each by population. */
+/**
+ * Whole names first, then names that start with `key` (in `language` before other languages), then
+ * later words of a name; each group by population.
+ */
 function findCities(catalog, key, language, limit) {
-  const exactPatterns = key.length >= MINIMUM_EXACT_MATCH_LENGTH ? [`|${key}|`] : []
-  const lineOffsets = [...exactPatterns, `|${key}`, ` ${key}`].flatMap((pattern) =>
-    findLineOffsets(catalog, pattern, limit)
-  )
-  return [...new Set(lineOffsets)]
-    .slice(0, limit)
-    .map((lineOffset) => decodeCity(catalog, lineOffset, language))
+  const findMatches = (text) =>
+    findLineOffsets(catalog, text, limit).map((offset) => decodeCity(catalog, offset, language))
+  const prefixMatches = findMatches(`|${key}`)
+  const cities = [
+    ...(key.length >= MINIMUM_EXACT_MATCH_LENGTH ? findMatches(`|${key}|`) : []),
+    ...prefixMatches.filter(({ name }) => createSearchKey(name).startsWith(key)),
+    ...prefixMatches,
+    ...findMatches(` ${key}`),
+  ]
+  return [...new Map(cities.map((city) => [city.id, city])).values()].slice(0, limit)
 }
 
 function isInRegion(city, regionKey) {

@@ -21,7 +21,7 @@ await loadImage('earth.jpg')
   .jpeg({ quality: 82, mozjpeg: true })
   .toFile(path.join(OUTPUT_DIRECTORY, 'earth.jpg'))
 
-const lightsAlpha = await loadImage('night.jpg').greyscale().linear(1.8, -40).toColourspace('b-w').png().toBuffer()
+const lightsAlpha = await loadImage('night.jpg').greyscale().linear(3, -50).toColourspace('b-w').png().toBuffer()
 await sharp({ create: { width: WIDTH, height: HEIGHT, channels: 3, background: DAY_COLORS.gold } })
   .joinChannel(lightsAlpha)
   .png({ palette: true, colours: 16 })

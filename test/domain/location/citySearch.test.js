@@ -34,6 +34,11 @@ test.each([
   expect(findFirstCity(query).name.replace("'", '’')).toBe(expectedName)
 })
 
+test('searchCities ranks a prefix of the displayed name above one in another language', () => {
+  expect(findFirstCity('san', 'en').name).toBe('Santiago')
+  expect(findFirstCity('san', 'it').name).toBe('San Paolo')
+})
+
 test('searchCities ranks a whole name above a more populous prefix match', () => {
   expect(findFirstCity('Bari').countryCode).toBe('IT')
 })
