@@ -5,6 +5,8 @@ export const SITE_MAX_LENGTH = 60
 export const NOTES_MAX_LENGTH = 500
 export const TARGET_MAX_LENGTH = 60
 export const MAX_TARGET_COUNT = 40
+// Keeps the record well under the 2 MB that Android can read back.
+export const MAX_PLAN_COUNT = 1000
 
 /** A character is a code point, so an emoji counts once although it is two UTF-16 units. */
 export function countCharacters(text) {

@@ -13,6 +13,7 @@ const MAXIMUM_SCORE = 100
 const FULL_MOON_PENALTY = 60
 // A shorter moonless interval is too brief to recommend over the rest of the darkness.
 const MINIMUM_MOONLESS_WINDOW_MS = 45 * MINUTE_MS
+const NIGHT_SPAN_MARGIN_MS = 20 * MINUTE_MS
 const MINIMUM_SCORES_BY_RATING = { excellent: 85, good: 70, fair: 55, bright: 0 }
 
 /** The viewing score (0 to 100) at `timeMs` of a night from `getNightEvents`. */
@@ -34,7 +35,7 @@ function getMeanScore(night, darkIntervals) {
 }
 
 /** The intervals of the deepest stage of darkness that the night reaches; empty on a polar day. */
-export function getDarkestIntervals({ sunBelow }) {
+function getDarkestIntervals({ sunBelow }) {
   const stages = [sunBelow.astronomical, sunBelow.nautical, sunBelow.civil, sunBelow.horizon]
   return stages.find((intervals) => intervals.length > 0) ?? []
 }
@@ -76,4 +77,20 @@ export function getNightConditions(localDate, location) {
     isPolarNight:
       night.sunBelow.horizon.length > 0 && night.sunsetMs === null && night.sunriseMs === null,
   }
+}
+
+/** From shortly before sunset to shortly after sunrise; all 24 hours if the Sun never sets. */
+export function getNightSpan({ sunBelow, bounds }) {
+  const { startMs, endMs } = findLongestInterval(sunBelow.horizon) ?? bounds
+  return {
+    startMs: Math.max(bounds.startMs, startMs - NIGHT_SPAN_MARGIN_MS),
+    endMs: Math.min(bounds.endMs, endMs + NIGHT_SPAN_MARGIN_MS),
+  }
+}
+
+/** When to start observing: the start of the darkest stage, or `nowMs` if the night has begun. */
+export function getObservingStartMs(night, nowMs) {
+  const darkestInterval = findLongestInterval(getDarkestIntervals(night))
+  const startMs = darkestInterval?.startMs ?? getMidpointMs(night.bounds)
+  return nowMs > startMs && nowMs < night.bounds.endMs ? nowMs : startMs
 }

@@ -94,3 +94,13 @@ export function listNightTargets(conditions, messierObjects) {
     ...messierObjects.map((object) => createMessierTarget(object, conditions, frame)),
   ]
 }
+
+/** The targets with `targetIds`, by best time. An unknown ID becomes a target of type "custom". */
+export function selectTargets(targets, targetIds) {
+  const getSortTimeMs = ({ visibility }) => visibility?.bestTimeMs ?? Number.MAX_SAFE_INTEGER
+  return targetIds
+    .map(
+      (id) => targets.find((target) => target.id === id) ?? { id, type: 'custom', visibility: null }
+    )
+    .sort((first, second) => getSortTimeMs(first) - getSortTimeMs(second))
+}

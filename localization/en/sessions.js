@@ -1,1 +1,52 @@
-export default {}
+export default {
+  title: 'Sessions',
+  groups: {
+    upcoming: 'Upcoming',
+    past: 'Past',
+  },
+  empty: {
+    title: 'No plans yet',
+    message: 'Pick a night, a site and a few targets. Your plan works with no signal.',
+  },
+  new: 'New plan',
+  edit: 'Edit plan',
+  delete: 'Delete plan',
+  editNamed: 'Edit the plan for {{site}}',
+  deleteNamed: 'Delete the plan for {{site}}',
+  save: 'Save plan',
+  saved: 'Plan saved',
+  deleted: 'Plan deleted',
+  undo: 'Undo',
+  limitReached: 'You have {{max}} plans, the most the app can keep. Delete an old one first.',
+  noTargets: 'No targets yet. Edit the plan to add some.',
+  fields: {
+    date: 'Date',
+    startTime: 'Start time',
+    site: 'Site name',
+    targets: 'Targets',
+    notes: 'Notes',
+  },
+  form: {
+    sitePlaceholder: 'Back garden',
+    notesPlaceholder: 'Red torch, flask, spare battery…',
+    chooseSite: 'Pick a city or an earlier site',
+    addTargets: 'Add targets',
+    searchTargets: 'Search or type your own',
+    addCustomTarget: 'Add “{{name}}”',
+    siteNeeded: 'Choose a site first to see what’s up that night.',
+  },
+  errors: {
+    past: 'Choose today or a later date.',
+    required: 'Give the site a name.',
+    invalid: 'Choose a valid value.',
+    tooLong: 'Use at most {{max}} characters (now {{length}}).',
+    tooMany: 'A plan holds up to {{max}} targets.',
+    summary: 'Not saved yet. Check the marked fields.',
+  },
+  discard: {
+    title: 'Discard your changes?',
+    message: 'Your changes to this plan haven’t been saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
+}

@@ -1,1 +1,70 @@
-export default {}
+export default {
+  tonight: 'Esta noche',
+  weekdayNight: '{{weekday}} noche',
+  nightOf: 'Noche del {{date}}',
+  comingNights: 'Próximas noches',
+  currentScore: 'Ahora mismo: {{score}}',
+  cloudsExcluded: 'No incluye las nubes',
+  kp: 'Kp {{kp}}',
+  kpForecast: 'Kp de hasta {{kp}}',
+  timeZoneNote: 'Horas locales del lugar (UTC{{offset}}).',
+  events: {
+    sunset: 'Puesta de Sol',
+    dusk: 'Noche cerrada',
+    moonrise: 'Salida de Luna',
+    moonset: 'Puesta de Luna',
+  },
+  timeline: {
+    title: 'Cronología de la noche',
+    bestWindow: 'Mejor momento',
+    dawn: 'Fin de la noche: {{time}}',
+    sunrise: 'Salida del Sol: {{time}}',
+  },
+  site: {
+    change: 'Cambiar el lugar, ahora {{name}}',
+    title: '¿Dónde vas a observar?',
+  },
+  prompt: {
+    message:
+      'Con tu ubicación calculamos la puesta de Sol, la salida de la Luna y lo que merece la pena ver.',
+    short: 'Indica tu ubicación para ver el cielo de esta noche',
+  },
+  targets: {
+    title: 'Para ver',
+    equipment: 'Tu equipo',
+    bestTime: 'Mejor hora: {{time}}',
+    footnote: 'Las horas indican el mejor momento. Un puño con el brazo estirado abarca unos 10°.',
+    empty: 'Nada destaca en el cielo claro de esta noche.',
+    notVisible: 'No es visible esa noche',
+    noPass: 'Sin pasos conocidos. Se prevén con una semana de antelación.',
+    add: 'Añadir a la sesión: {{name}}',
+    remove: 'Quitar de la sesión: {{name}}',
+    added: 'Añadido a la sesión: {{name}}',
+    viewPlan: 'Ver',
+  },
+  planNight: 'Planificar esta noche',
+  yourPlan: 'Tu sesión',
+  calendar: {
+    title: 'Calendario del cielo',
+    events: 'Este mes',
+    showerPeak: 'Máximo la noche del {{date}}',
+    visibility: {
+      lunarEclipse: 'Visible desde aquí',
+      solarEclipse: 'Visible desde aquí, al menos en parte. Usa gafas de eclipse.',
+      none: 'No es visible desde aquí',
+    },
+  },
+  chart: {
+    title: 'Carta celeste',
+    time: 'Hora de la noche',
+    zoomIn: 'Acercar',
+    zoomOut: 'Alejar',
+    hint: 'El centro es el cénit. Gira la carta para que la dirección hacia la que miras quede abajo.',
+    summary: 'Carta celeste, {{time}}. Sobre el horizonte: {{names}}.',
+    stages: {
+      day: 'De día',
+      twilight: 'Crepúsculo',
+      dark: 'Noche cerrada',
+    },
+  },
+}

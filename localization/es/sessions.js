@@ -1,1 +1,52 @@
-export default {}
+export default {
+  title: 'Sesiones',
+  groups: {
+    upcoming: 'Próximas',
+    past: 'Pasadas',
+  },
+  empty: {
+    title: 'Aún no hay sesiones',
+    message: 'Elige una noche, un lugar y algunos objetivos. Tu sesión funciona sin cobertura.',
+  },
+  new: 'Nueva sesión',
+  edit: 'Editar sesión',
+  delete: 'Eliminar sesión',
+  editNamed: 'Editar la sesión: {{site}}',
+  deleteNamed: 'Eliminar la sesión: {{site}}',
+  save: 'Guardar sesión',
+  saved: 'Sesión guardada',
+  deleted: 'Sesión eliminada',
+  undo: 'Deshacer',
+  limitReached: 'Tienes {{max}} sesiones, el máximo posible. Elimina antes una antigua.',
+  noTargets: 'Aún no hay objetivos. Edita la sesión para añadirlos.',
+  fields: {
+    date: 'Fecha',
+    startTime: 'Hora de inicio',
+    site: 'Nombre del lugar',
+    targets: 'Objetivos',
+    notes: 'Notas',
+  },
+  form: {
+    sitePlaceholder: 'Jardín de casa',
+    notesPlaceholder: 'Linterna roja, termo, batería de repuesto…',
+    chooseSite: 'Elegir una ciudad o un lugar reciente',
+    addTargets: 'Añadir objetivos',
+    searchTargets: 'Busca o escribe el tuyo',
+    addCustomTarget: 'Añadir «{{name}}»',
+    siteNeeded: 'Elige antes un lugar para ver el cielo de esa noche.',
+  },
+  errors: {
+    past: 'Elige hoy o una fecha posterior.',
+    required: 'Ponle un nombre al lugar.',
+    invalid: 'Elige un valor válido.',
+    tooLong: 'Usa como máximo {{max}} caracteres (ahora {{length}}).',
+    tooMany: 'Una sesión admite hasta {{max}} objetivos.',
+    summary: 'Aún no se ha guardado. Revisa los campos marcados.',
+  },
+  discard: {
+    title: '¿Descartar los cambios?',
+    message: 'Los cambios de esta sesión no se han guardado.',
+    confirm: 'Descartar',
+    cancel: 'Seguir editando',
+  },
+}

@@ -1,1 +1,70 @@
-export default {}
+export default {
+  tonight: 'Cette nuit',
+  weekdayNight: '{{weekday}} soir',
+  nightOf: 'Nuit du {{date}}',
+  comingNights: 'Prochaines nuits',
+  currentScore: 'En ce moment : {{score}}',
+  cloudsExcluded: 'Nuages non pris en compte',
+  kp: 'Kp {{kp}}',
+  kpForecast: 'Kp jusqu’à {{kp}}',
+  timeZoneNote: 'Heures locales du lieu (UTC{{offset}}).',
+  events: {
+    sunset: 'Coucher du Soleil',
+    dusk: 'Nuit noire',
+    moonrise: 'Lever de Lune',
+    moonset: 'Coucher de Lune',
+  },
+  timeline: {
+    title: 'Déroulé de la nuit',
+    bestWindow: 'Meilleur créneau',
+    dawn: 'Nuit noire jusqu’à {{time}}',
+    sunrise: 'Lever du Soleil à {{time}}',
+  },
+  site: {
+    change: 'Changer de lieu, actuellement {{name}}',
+    title: 'Où allez-vous observer ?',
+  },
+  prompt: {
+    message:
+      'Votre position permet de calculer le coucher du Soleil, le lever de la Lune et ce qui vaut le coup d’œil.',
+    short: 'Indiquez votre position pour voir le ciel de cette nuit',
+  },
+  targets: {
+    title: 'À voir',
+    equipment: 'Votre matériel',
+    bestTime: 'Meilleur moment : {{time}}',
+    footnote: 'Les heures indiquent le meilleur moment. Un poing, bras tendu, couvre environ 10°.',
+    empty: 'Rien ne ressort dans le ciel clair de cette nuit.',
+    notVisible: 'Invisible cette nuit-là',
+    noPass: 'Aucun passage connu. Ils sont prévus une semaine à l’avance.',
+    add: 'Ajouter à la séance : {{name}}',
+    remove: 'Retirer de la séance : {{name}}',
+    added: 'Ajout à la séance : {{name}}',
+    viewPlan: 'Voir',
+  },
+  planNight: 'Préparer cette nuit',
+  yourPlan: 'Votre séance',
+  calendar: {
+    title: 'Calendrier du ciel',
+    events: 'Ce mois-ci',
+    showerPeak: 'Maximum dans la nuit du {{date}}',
+    visibility: {
+      lunarEclipse: 'Visible d’ici',
+      solarEclipse: 'Visible d’ici, au moins en partie. Portez des lunettes d’éclipse.',
+      none: 'Invisible d’ici',
+    },
+  },
+  chart: {
+    title: 'Carte du ciel',
+    time: 'Heure de la nuit',
+    zoomIn: 'Zoom avant',
+    zoomOut: 'Zoom arrière',
+    hint: 'Le centre est le zénith. Tournez la carte pour placer en bas la direction que vous regardez.',
+    summary: 'Carte du ciel à {{time}}. Au-dessus de l’horizon : {{names}}.',
+    stages: {
+      day: 'Jour',
+      twilight: 'Crépuscule',
+      dark: 'Nuit noire',
+    },
+  },
+}

@@ -1,1 +1,70 @@
-export default {}
+export default {
+  tonight: 'Stanotte',
+  weekdayNight: '{{weekday}} sera',
+  nightOf: 'Notte di {{date}}',
+  comingNights: 'Prossime notti',
+  currentScore: 'In questo momento: {{score}}',
+  cloudsExcluded: 'Nuvole non considerate',
+  kp: 'Kp {{kp}}',
+  kpForecast: 'Kp fino a {{kp}}',
+  timeZoneNote: 'Orari locali del luogo (UTC{{offset}}).',
+  events: {
+    sunset: 'Tramonto del Sole',
+    dusk: 'Buio completo',
+    moonrise: 'Sorge la Luna',
+    moonset: 'Tramonta la Luna',
+  },
+  timeline: {
+    title: 'Andamento della notte',
+    bestWindow: 'Momento migliore',
+    dawn: 'Fine del buio: {{time}}',
+    sunrise: 'Alba: {{time}}',
+  },
+  site: {
+    change: 'Cambia luogo, ora {{name}}',
+    title: 'Da dove osserverai?',
+  },
+  prompt: {
+    message:
+      'Con la tua posizione calcoliamo il tramonto, il sorgere della Luna e cosa vale la pena vedere.',
+    short: 'Indica la tua posizione per il cielo di stanotte',
+  },
+  targets: {
+    title: 'Da vedere',
+    equipment: 'La tua attrezzatura',
+    bestTime: 'Ora migliore: {{time}}',
+    footnote: 'Gli orari indicano il momento migliore. Un pugno a braccio teso copre circa 10°.',
+    empty: 'Nulla spicca nel cielo chiaro di questa notte.',
+    notVisible: 'Non visibile in questa notte',
+    noPass: 'Nessun passaggio noto. Si prevedono con una settimana di anticipo.',
+    add: 'Aggiungi alla sessione: {{name}}',
+    remove: 'Togli dalla sessione: {{name}}',
+    added: 'Aggiunto alla sessione: {{name}}',
+    viewPlan: 'Apri',
+  },
+  planNight: 'Pianifica questa notte',
+  yourPlan: 'La tua sessione',
+  calendar: {
+    title: 'Calendario del cielo',
+    events: 'Questo mese',
+    showerPeak: 'Picco nella notte di {{date}}',
+    visibility: {
+      lunarEclipse: 'Visibile da qui',
+      solarEclipse: 'Visibile da qui, almeno in parte. Usa occhiali da eclissi.',
+      none: 'Non visibile da qui',
+    },
+  },
+  chart: {
+    title: 'Mappa del cielo',
+    time: 'Ora della notte',
+    zoomIn: 'Ingrandisci',
+    zoomOut: 'Riduci',
+    hint: 'Il centro è lo zenit. Ruota la mappa in modo che la direzione in cui guardi sia in basso.',
+    summary: 'Mappa del cielo, {{time}}. Sopra l’orizzonte: {{names}}.',
+    stages: {
+      day: 'Giorno',
+      twilight: 'Crepuscolo',
+      dark: 'Cielo buio',
+    },
+  },
+}

@@ -1,1 +1,53 @@
-export default {}
+export default {
+  title: 'Sessioni',
+  groups: {
+    upcoming: 'In programma',
+    past: 'Passate',
+  },
+  empty: {
+    title: 'Ancora nessuna sessione',
+    message:
+      'Scegli una notte, un luogo e qualche obiettivo. La sessione funziona anche senza rete.',
+  },
+  new: 'Nuova sessione',
+  edit: 'Modifica sessione',
+  delete: 'Elimina sessione',
+  editNamed: 'Modifica la sessione: {{site}}',
+  deleteNamed: 'Elimina la sessione: {{site}}',
+  save: 'Salva sessione',
+  saved: 'Sessione salvata',
+  deleted: 'Sessione eliminata',
+  undo: 'Annulla',
+  limitReached: 'Hai {{max}} sessioni, il massimo possibile. Eliminane prima una vecchia.',
+  noTargets: 'Ancora nessun obiettivo. Modifica la sessione per aggiungerne.',
+  fields: {
+    date: 'Data',
+    startTime: 'Ora di inizio',
+    site: 'Nome del luogo',
+    targets: 'Obiettivi',
+    notes: 'Note',
+  },
+  form: {
+    sitePlaceholder: 'Giardino di casa',
+    notesPlaceholder: 'Torcia rossa, thermos, batteria di scorta…',
+    chooseSite: 'Scegli una città o un luogo recente',
+    addTargets: 'Aggiungi obiettivi',
+    searchTargets: 'Cerca o scrivi il tuo',
+    addCustomTarget: 'Aggiungi «{{name}}»',
+    siteNeeded: 'Scegli prima un luogo per vedere il cielo di quella notte.',
+  },
+  errors: {
+    past: 'Scegli oggi o una data successiva.',
+    required: 'Dai un nome al luogo.',
+    invalid: 'Scegli un valore valido.',
+    tooLong: 'Usa al massimo {{max}} caratteri (ora {{length}}).',
+    tooMany: 'Una sessione può avere al massimo {{max}} obiettivi.',
+    summary: 'Non ancora salvata. Controlla i campi segnalati.',
+  },
+  discard: {
+    title: 'Scartare le modifiche?',
+    message: 'Le modifiche a questa sessione non sono state salvate.',
+    confirm: 'Scarta',
+    cancel: 'Continua a modificare',
+  },
+}

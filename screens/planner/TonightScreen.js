@@ -1,8 +1,94 @@
+import { useCallback } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import IconButton from '../../components/IconButton.js'
+import LocationPrompt from '../../components/location/LocationPrompt.js'
+import NightModeButton from '../../components/NightModeButton.js'
 import Screen from '../../components/Screen.js'
+import Text from '../../components/Text.js'
+import { getNightMoonPhase } from '../../domain/sky/conditions.js'
+import { useLocale } from '../../state/language.js'
+import { countDaysBetween } from '../../utils/calendar.js'
+import { capitalize } from '../../utils/formatters.js'
+import MoonSummary from './MoonSummary.js'
+import NightDetails from './NightDetails.js'
+import NightStrip from './NightStrip.js'
+import NightSummary from './NightSummary.js'
+import ShortcutBar from './ShortcutBar.js'
+import { useSelectedNight } from './useSelectedNight.js'
 
-export default function TonightScreen() {
+const DAYS_PER_WEEK = 7
+
+function useHeadings({ nightDate, tonightDate }) {
   const { t } = useTranslation()
-  return <Screen isTopLevel title={t('common:tabs.Tonight')} />
+  const { formatDate } = useLocale()
+  const dayCount = countDaysBetween(tonightDate, nightDate)
+  const weekdayTitle = capitalize(
+    t('planner:weekdayNight', { weekday: formatDate(nightDate, 'weekday') })
+  )
+  return {
+    title: dayCount === 0 ? t('planner:tonight') : weekdayTitle,
+    overline: formatDate(nightDate, dayCount >= 0 && dayCount < DAYS_PER_WEEK ? 'full' : 'long'),
+  }
+}
+
+function MoonWithoutLocation({ night }) {
+  const { t } = useTranslation()
+  const phase = getNightMoonPhase(night.nightDate, night.timeZone)
+  return (
+    <>
+      <MoonSummary phase={phase}>
+        <Text variant="caption" tone="muted">
+          {t('sky:moonAge', { count: Math.floor(phase.ageDays) })}
+        </Text>
+      </MoonSummary>
+      <LocationPrompt message={t('planner:prompt.message')} />
+    </>
+  )
+}
+
+export default function TonightScreen({ navigation }) {
+  const { t } = useTranslation()
+  const night = useSelectedNight()
+  const { conditions, tonightDate } = night
+  const headings = useHeadings(night)
+  // Without a `date`, the screen follows tonight across the change of day.
+  const selectDate = useCallback(
+    (date) => navigation.setParams({ date: date === tonightDate ? undefined : date }),
+    [navigation, tonightDate]
+  )
+
+  const actions = (
+    <>
+      <IconButton
+        icon="calendar-outline"
+        label={t('planner:calendar.title')}
+        onPress={() => navigation.navigate('SkyCalendar', night.params)}
+      />
+      <NightModeButton />
+    </>
+  )
+
+  return (
+    <Screen isTopLevel {...headings} actions={actions}>
+      {conditions ? (
+        <>
+          <ShortcutBar night={night} />
+          <NightStrip
+            firstDate={tonightDate}
+            selectedDate={night.nightDate}
+            location={conditions.location}
+            onSelect={selectDate}
+          />
+          <NightSummary conditions={conditions} />
+          <NightDetails night={night} />
+        </>
+      ) : (
+        <>
+          <MoonWithoutLocation night={night} />
+          <ShortcutBar night={night} />
+        </>
+      )}
+    </Screen>
+  )
 }
