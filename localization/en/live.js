@@ -102,7 +102,6 @@ export default {
     period: 'in the next 7 days',
     count: 'In 7 days',
     closest: 'Closest',
-    largest: 'Largest',
     filter: 'Potentially hazardous only',
     hazardous: 'Potentially hazardous',
     hazardNote: 'A label for size and orbit. It doesn’t mean an impact is expected.',
@@ -110,7 +109,6 @@ export default {
     size: 'Diameter',
     missDistance: 'Misses by',
     diameterRange: '{{min}}–{{max}} m',
-    metres: '{{size}} m',
     kilometres: '{{distance}} km',
     lunarDistance: '{{distance}} × Moon’s distance',
     comparisons: {

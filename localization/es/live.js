@@ -107,7 +107,6 @@ export default {
     period: 'en los próximos 7 días',
     count: 'En 7 días',
     closest: 'Más cercano',
-    largest: 'Más grande',
     filter: 'Solo potencialmente peligrosos',
     hazardous: 'Potencialmente peligroso',
     hazardNote: 'Describe el tamaño y la órbita. No significa que se espere un impacto.',
@@ -115,7 +114,6 @@ export default {
     size: 'Diámetro',
     missDistance: 'Pasa a',
     diameterRange: '{{min}}–{{max}} m',
-    metres: '{{size}} m',
     kilometres: '{{distance}} km',
     lunarDistance: '{{distance}} × Tierra–Luna',
     comparisons: {

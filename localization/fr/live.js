@@ -109,7 +109,6 @@ export default {
     period: 'd’ici 7 jours',
     count: 'En 7 jours',
     closest: 'Plus proche',
-    largest: 'Plus grand',
     filter: 'Potentiellement dangereux uniquement',
     hazardous: 'Potentiellement dangereux',
     hazardNote: 'Ce terme décrit la taille et l’orbite. Il n’annonce aucun impact.',
@@ -117,7 +116,6 @@ export default {
     size: 'Diamètre',
     missDistance: 'Passe à',
     diameterRange: '{{min}}–{{max}} m',
-    metres: '{{size}} m',
     kilometres: '{{distance}} km',
     lunarDistance: '{{distance}} × Terre–Lune',
     comparisons: {

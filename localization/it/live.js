@@ -105,7 +105,6 @@ export default {
     period: 'nei prossimi 7 giorni',
     count: 'In 7 giorni',
     closest: 'Più vicino',
-    largest: 'Più grande',
     filter: 'Solo potenzialmente pericolosi',
     hazardous: 'Potenzialmente pericoloso',
     hazardNote: 'Descrive dimensioni e orbita. Non significa che sia previsto un impatto.',
@@ -113,7 +112,6 @@ export default {
     size: 'Diametro',
     missDistance: 'Passa a',
     diameterRange: '{{min}}–{{max}} m',
-    metres: '{{size}} m',
     kilometres: '{{distance}} km',
     lunarDistance: '{{distance}} × Terra–Luna',
     comparisons: {

@@ -10,7 +10,6 @@ import LegendItem from './LegendItem.js'
 export default function AsteroidSummary({ asteroids, isHazardousOnly, onChangeFilter }) {
   const { t } = useTranslation()
   const { formatNumber } = useLocale()
-  const maxDiameterM = Math.max(...asteroids.map(({ diameterMaxM }) => diameterMaxM))
   const minMissKm = Math.min(...asteroids.map(({ missKm }) => missKm))
   return (
     <>
@@ -20,10 +19,6 @@ export default function AsteroidSummary({ asteroids, isHazardousOnly, onChangeFi
           {
             label: t('live:asteroids.closest'),
             value: t('live:asteroids.kilometres', { distance: formatNumber(minMissKm) }),
-          },
-          {
-            label: t('live:asteroids.largest'),
-            value: t('live:asteroids.metres', { size: formatNumber(maxDiameterM) }),
           },
         ]}
       />

@@ -1,21 +1,23 @@
 import { useTranslation } from 'react-i18next'
-import { useWindowDimensions, View } from 'react-native'
+import { useWindowDimensions } from 'react-native'
 
 import Notice from '../../components/Notice.js'
 import Screen from '../../components/Screen.js'
 import Section from '../../components/Section.js'
 import SolarSystemCard from '../../components/SolarSystemCard.js'
+import TileGrid from '../../components/TileGrid.js'
 import { useFeeds } from '../../state/feeds.js'
 import IssTile from './IssTile.js'
 import { AsteroidsTile, AuroraTile, CrewTile, LaunchesTile } from './liveTiles.js'
 
 const MIN_TWO_COLUMN_WIDTH = 280
+const TILES = [LaunchesTile, AuroraTile, AsteroidsTile, CrewTile]
 
 export default function ExploreScreen() {
   const { t } = useTranslation()
   const feeds = Object.values(useFeeds())
   const { width, fontScale } = useWindowDimensions()
-  const rowClasses = width / fontScale >= MIN_TWO_COLUMN_WIDTH ? 'flex-row gap-3' : 'gap-3'
+  const columnCount = width / fontScale >= MIN_TWO_COLUMN_WIDTH ? 2 : 1
   return (
     <Screen
       isTopLevel
@@ -29,14 +31,7 @@ export default function ExploreScreen() {
           <Notice icon="cloud-offline" message={t('live:feed.offlineHub')} />
         )}
         <IssTile />
-        <View className={rowClasses}>
-          <LaunchesTile />
-          <AuroraTile />
-        </View>
-        <View className={rowClasses}>
-          <AsteroidsTile />
-          <CrewTile />
-        </View>
+        <TileGrid items={TILES} columnCount={columnCount} renderItem={(Tile) => <Tile />} />
       </Section>
     </Screen>
   )

@@ -10,14 +10,9 @@ import Text from '../../components/Text.js'
 export default function LiveTile({ feed, routeName, icon, label, value, detail }) {
   const navigation = useNavigation()
   return (
-    <Card
-      onPress={() => navigation.navigate(routeName)}
-      className="min-h-[132px] grow basis-0 gap-1"
-    >
-      <View className="mb-1 flex-row items-center gap-1">
-        <Text variant="label" className="flex-1">
-          {label}
-        </Text>
+    <Card onPress={() => navigation.navigate(routeName)} className="min-h-[132px] grow gap-1">
+      <View className="mb-1 flex-row flex-wrap items-center justify-between">
+        <Text variant="label">{label}</Text>
         <Icon name={icon} size={18} tone="accentText" />
       </View>
       <View className="grow">

@@ -19,6 +19,13 @@ async function reopenOfflineNextDay({ page, waitFor, t }) {
   await waitFor(t('dailyImage:zoom'))
 }
 
+async function zoomIn({ page, press, waitFor, t }) {
+  await press(t('dailyImage:zoom'))
+  await waitFor(t('dailyImage:zoomHint'))
+  const { width, height } = page.viewportSize()
+  await page.mouse.dblclick(width / 2, height / 2, { delay: 40 })
+}
+
 export default [
   { name: 'daily-image', path },
   { name: 'daily-image-loading', path, options: { serverMode: 'hang' } },
@@ -32,6 +39,7 @@ export default [
   { name: 'daily-image-archive', path: `${path}/2004-03-09`, isPro: true },
   { name: 'daily-image-locked', path: `${path}/2004-03-09` },
   { name: 'daily-image-viewer', path, run: ({ press, t }) => press(t('dailyImage:zoom')) },
+  { name: 'daily-image-zoomed', path, run: zoomIn },
   { name: 'home-image-unpublished', path: '', time: BEFORE_PUBLICATION },
   { name: 'home-image-first-run-offline', path: '', options: { isOnline: false } },
 ]

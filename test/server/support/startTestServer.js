@@ -41,5 +41,5 @@ export async function startTestServer({ environment, timeouts } = {}) {
     timeMs += durationMs
   }
 
-  return { get, advanceClock, upstream, logLines }
+  return { origin, get, advanceClock, upstream, logLines }
 }
