@@ -48,7 +48,7 @@ const libraries = Object.keys(readManifest(REPOSITORY_ROOT).dependencies).map((n
   const directory = path.join(MODULES_DIRECTORY, name)
   const manifest = readManifest(directory)
   const text = readLicenseFile(directory) ?? describeManifestLicense(manifest)
-  return { name, license: manifest.license, textIndex: addText(text) }
+  return { name, license: manifest.license ?? null, textIndex: addText(text) }
 })
 
 writeFileSync(OUTPUT_PATH, `${JSON.stringify({ assetTextIndexes, libraries, texts }, null, 2)}\n`)
