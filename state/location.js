@@ -31,29 +31,19 @@ export function useLocation() {
   return { location, source, setLocation, clearLocation }
 }
 
-/** `formatAngle(degrees, axis, fractionDigitCount)` gives "41.89° N". */
-export function useAngleFormatter() {
+/** `formatCoordinates(location, fractionDigitCount)` gives "41.89° N 12.51° E". */
+export function useCoordinateFormatter() {
   const { t } = useTranslation()
   const { formatNumber } = useLocale()
   return useCallback(
-    (degrees, axis, fractionDigitCount) => {
-      const compassPoint = AXIS_COMPASS_POINTS[axis][degrees < 0 ? 1 : 0]
-      const letter = t(`common:compassLetters.${compassPoint}`)
-      return `${formatNumber(Math.abs(degrees), fractionDigitCount)}°\u00a0${letter}`
+    (location, fractionDigitCount = 2) => {
+      const angles = Object.entries(AXIS_COMPASS_POINTS).map(([axis, [positive, negative]]) => {
+        const letter = t(`common:compassLetters.${location[axis] < 0 ? negative : positive}`)
+        return `${formatNumber(Math.abs(location[axis]), fractionDigitCount)}°\u00a0${letter}`
+      })
+      return angles.join(' ')
     },
     [t, formatNumber]
-  )
-}
-
-/** `formatCoordinates(location, fractionDigitCount)` gives "41.89° N 12.51° E". */
-export function useCoordinateFormatter() {
-  const formatAngle = useAngleFormatter()
-  return useCallback(
-    (location, fractionDigitCount = 2) =>
-      ['latitude', 'longitude']
-        .map((axis) => formatAngle(location[axis], axis, fractionDigitCount))
-        .join(' '),
-    [formatAngle]
   )
 }
 

@@ -34,6 +34,7 @@ export function createOrbit(line1, line2) {
   const rates = getSecularRates(elements)
   return {
     epochMs: tle.epochMs,
+    periodMinutes,
     elements,
     rates,
     drag: getDragCoefficients(elements, rates, tle.dragTerm),

@@ -2,6 +2,8 @@ import { DAY_MS } from '../../utils/time.js'
 import { getSunAltitude, SUN_ALTITUDE_LIMITS } from './darkness.js'
 import { findIntervalsBelow, sampleCurve } from './intervals.js'
 
+const AURORAL_OVAL_LATITUDE = 63
+
 const VISIBILITY_THRESHOLDS = [
   { minimumLatitude: 50, minimumKp: 5 },
   { minimumLatitude: 40, minimumKp: 7 },
@@ -13,6 +15,12 @@ export function getRequiredKp(latitude) {
     ({ minimumLatitude }) => Math.abs(latitude) >= minimumLatitude
   )
   return threshold?.minimumKp ?? null
+}
+
+/** `high` under the auroral oval, where aurora needs no storm; `low` where no Kp is enough. */
+export function getAuroraLatitudeBand(latitude) {
+  if (Math.abs(latitude) >= AURORAL_OVAL_LATITUDE) return 'high'
+  return getRequiredKp(latitude) === null ? 'low' : 'middle'
 }
 
 /**

@@ -52,4 +52,5 @@ export default {
       conflictingSign: 'The sign and the letter disagree: minus means west. Keep only one.',
     },
   },
+  current: 'Saved location',
 }

@@ -55,11 +55,15 @@ export default {
       'Ahora hay demasiada luz. Si la tormenta continúa, mira hacia {{direction}} al oscurecer ({{time}}).',
     neverDark:
       'La tormenta es lo bastante fuerte, pero tu cielo no se oscurecerá lo suficiente esta noche.',
-    lowActivity: 'En tu latitud, las mejores posibilidades empiezan en Kp {{requiredKp}}.',
-    lowLatitude: 'Tan lejos de los polos, las auroras solo aparecen en tormentas excepcionales.',
+    quiet: {
+      middle: 'En tu latitud, las mejores posibilidades empiezan en Kp {{requiredKp}}.',
+      low: 'Tan lejos de los polos, las auroras solo aparecen en tormentas excepcionales.',
+      high: 'Tan cerca del polo, una noche oscura y despejada puede traer auroras incluso sin tormenta.',
+    },
   },
   tile: {
     nextPass: 'Próximo paso visible · {{figures}}',
     noLocation: 'Descubre cuándo pasa sobre ti',
   },
+  period: 'Una órbita',
 }

@@ -55,4 +55,5 @@ export default {
       conflictingSign: 'El signo y la letra se contradicen: menos significa oeste. Deja solo uno.',
     },
   },
+  current: 'Ubicación guardada',
 }

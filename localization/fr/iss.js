@@ -54,12 +54,15 @@ export default {
     darkLater:
       'Le ciel est encore trop clair. Si la tempête dure, regardez vers {{direction}} après {{time}}.',
     neverDark: 'La tempête est assez forte, mais votre ciel ne sera pas assez sombre cette nuit.',
-    lowActivity: 'À votre latitude, les meilleures chances commencent à Kp {{requiredKp}}.',
-    lowLatitude:
-      'Si loin des pôles, les aurores n’apparaissent que lors de tempêtes exceptionnelles.',
+    quiet: {
+      middle: 'À votre latitude, les meilleures chances commencent à Kp {{requiredKp}}.',
+      low: 'Si loin des pôles, les aurores n’apparaissent que lors de tempêtes exceptionnelles.',
+      high: 'Si près du pôle, une nuit noire et dégagée peut offrir des aurores même sans tempête.',
+    },
   },
   tile: {
     nextPass: 'Prochain passage visible · {{figures}}',
     noLocation: 'Découvrez quand elle passe chez vous',
   },
+  period: 'Une orbite',
 }

@@ -58,4 +58,5 @@ export default {
         'Le signe et la lettre se contredisent : moins signifie ouest. N’en gardez qu’un.',
     },
   },
+  current: 'Position enregistrée',
 }

@@ -54,11 +54,15 @@ export default {
     darkLater:
       'Ora il cielo è troppo chiaro. Se la tempesta continua, guarda verso {{direction}} quando fa buio ({{time}}).',
     neverDark: 'La tempesta è abbastanza forte, ma stanotte il tuo cielo non sarà abbastanza buio.',
-    lowActivity: 'Alla tua latitudine, le probabilità migliori iniziano da Kp {{requiredKp}}.',
-    lowLatitude: 'Così lontano dai poli, l’aurora compare solo nelle tempeste eccezionali.',
+    quiet: {
+      middle: 'Alla tua latitudine, le probabilità migliori iniziano da Kp {{requiredKp}}.',
+      low: 'Così lontano dai poli, l’aurora compare solo nelle tempeste eccezionali.',
+      high: 'Così vicino al polo, una notte buia e serena può regalare l’aurora anche senza tempesta.',
+    },
   },
   tile: {
     nextPass: 'Prossimo passaggio visibile · {{figures}}',
     noLocation: 'Scopri quando passa sopra di te',
   },
+  period: 'Un’orbita',
 }

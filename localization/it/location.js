@@ -56,4 +56,5 @@ export default {
         'Il segno e la lettera si contraddicono: meno significa ovest. Tienine solo uno.',
     },
   },
+  current: 'Posizione salvata',
 }

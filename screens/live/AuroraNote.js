@@ -5,7 +5,7 @@ import Card from '../../components/Card.js'
 import Icon from '../../components/Icon.js'
 import LocationPrompt from '../../components/location/LocationPrompt.js'
 import Text from '../../components/Text.js'
-import { getAuroraOutlook, getRequiredKp } from '../../domain/sky/aurora.js'
+import { getAuroraLatitudeBand, getAuroraOutlook, getRequiredKp } from '../../domain/sky/aurora.js'
 import { useNow } from '../../state/clock.js'
 import { useLocale } from '../../state/language.js'
 import { useLocation, useLocationName } from '../../state/location.js'
@@ -33,11 +33,8 @@ export default function AuroraNote({ kp }) {
 
   const outlook = getAuroraOutlook(kp, location, nowMs)
   if (!outlook) {
-    const requiredKp = getRequiredKp(location.latitude)
-    const message =
-      requiredKp === null
-        ? t('iss:aurora.lowLatitude')
-        : t('iss:aurora.lowActivity', { requiredKp })
+    const band = getAuroraLatitudeBand(location.latitude)
+    const message = t(`iss:aurora.quiet.${band}`, { requiredKp: getRequiredKp(location.latitude) })
     return (
       <NoteCard
         icon="location-outline"

@@ -5,6 +5,7 @@ import LocationPicker from '../../components/location/LocationPicker.js'
 import Row from '../../components/Row.js'
 import RowGroup from '../../components/RowGroup.js'
 import Screen from '../../components/Screen.js'
+import Section from '../../components/Section.js'
 import Text from '../../components/Text.js'
 import { useCoordinateFormatter, useLocation, useLocationName } from '../../state/location.js'
 
@@ -22,24 +23,6 @@ export default function LocationScreen({ navigation, route }) {
 
   return (
     <Screen title={t('location:title')}>
-      {location && (
-        <RowGroup>
-          <Row
-            icon={source === 'device' ? 'navigate' : 'location'}
-            title={name}
-            subtitle={`${formatCoordinates(location)} · ${location.timeZone.replaceAll('_', ' ')}`}
-            trailing={
-              <IconButton
-                isPlain
-                icon="trash-outline"
-                tone="muted"
-                label={t('location:remove')}
-                onPress={clearLocation}
-              />
-            }
-          />
-        </RowGroup>
-      )}
       <Text variant="caption" tone="muted">
         {t('location:purpose')} {t('location:privacy')}
       </Text>
@@ -48,6 +31,26 @@ export default function LocationScreen({ navigation, route }) {
         initialMethod={route.params?.method}
         onSelect={selectLocation}
       />
+      {location && (
+        <Section title={t('location:current')}>
+          <RowGroup>
+            <Row
+              icon={source === 'device' ? 'navigate' : 'location'}
+              title={name}
+              subtitle={`${formatCoordinates(location)}\n${location.timeZone.replaceAll('_', ' ')}`}
+              trailing={
+                <IconButton
+                  isPlain
+                  icon="trash-outline"
+                  tone="muted"
+                  label={t('location:remove')}
+                  onPress={clearLocation}
+                />
+              }
+            />
+          </RowGroup>
+        </Section>
+      )}
     </Screen>
   )
 }

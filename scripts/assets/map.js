@@ -15,9 +15,10 @@ function loadImage(fileName) {
   return sharp(path.join(sourceDirectory, 'usr/share/xplanet/images', fileName)).resize(WIDTH, HEIGHT)
 }
 
-// The source's oceans are almost black, which would hide the night shading.
+// The source's oceans are almost black, which would hide the night shading, and its ice is white,
+// which would dazzle in night mode.
 await loadImage('earth.jpg')
-  .linear([0.82, 0.8, 0.76], [10, 28, 34])
+  .linear([0.72, 0.64, 0.58], [10, 28, 38])
   .jpeg({ quality: 82, mozjpeg: true })
   .toFile(path.join(OUTPUT_DIRECTORY, 'earth.jpg'))
 

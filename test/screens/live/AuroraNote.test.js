@@ -17,11 +17,19 @@ test.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen()
 })
 
-test('below the threshold the note gives the required Kp and no visibility claim', async () => {
-  await renderAurora({ serverMode: 'ok' })
-  expect(screen.getByText(/start at Kp 5/)).toBeOnTheScreen()
-  expect(screen.queryByText(/may be visible/)).toBeNull()
-})
+test.each([
+  [69.65, /even without a storm/],
+  [55, /start at Kp 5/],
+  [-42, /start at Kp 7/],
+  [10, /only in the rarest storms/],
+])(
+  'below the threshold at latitude %d the note makes no visibility claim',
+  async (lat, expectedText) => {
+    await renderAurora({ serverMode: 'ok', settings: { ...TROMSO, lat } })
+    expect(screen.getByText(expectedText)).toBeOnTheScreen()
+    expect(screen.queryByText(/may be visible/)).toBeNull()
+  }
+)
 
 test('with permission denied, typed coordinates replace the prompt with the note', async () => {
   await renderAurora({ settings: undefined, locationMode: 'denied' })

@@ -28,8 +28,9 @@ function renderOffline(fetchedAtMs, payloads) {
 
 afterEach(() => jest.restoreAllMocks())
 
-test('the screen shows the altitude and speed of the station', async () => {
+test('the screen shows the coordinates, altitude and speed of the station', async () => {
   await renderIss()
+  expect(screen.getByText(/^4\d\.\d\d°\sN 6\d\.\d\d°\sE$/)).toBeOnTheScreen()
   expect(screen.getByText(/^4\d\d km$/)).toBeOnTheScreen()
   expect(screen.getByText(/^7\.6\d km\/s$/)).toBeOnTheScreen()
 })
