@@ -23,11 +23,9 @@ export function useRestore() {
     empty: { tone: 'warning', icon: 'information-circle', message: t('paywall:restore.empty') },
     failed: { tone: 'error', message: t('paywall:restore.failed') },
   }
-  const isRestoring = status === 'restoring'
   return {
     restore,
-    isRestoring,
-    label: isRestoring ? t('paywall:restore.busy') : t('paywall:restore.action'),
+    isRestoring: status === 'restoring',
     notice: noticesByStatus[status] ?? null,
     clearNotice: () => setStatus('idle'),
   }

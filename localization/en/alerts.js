@@ -13,10 +13,12 @@ export default {
     denied: 'Notifications are off for Space Guide, so it can’t remind you.',
     openSettings: 'Open settings',
     allow: 'Allow',
+    reason:
+      'To alert you, Space Guide needs your permission to show notifications. It only sends the ones you ask for.',
   },
   daily: {
     name: 'Daily reminder',
-    hint: 'One notification a day to keep your streak',
+    hint: 'Helps you keep your streak',
     time: 'Time',
     title: 'Your daily challenge',
     body: 'Five new questions about the universe, every day.',

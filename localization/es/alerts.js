@@ -13,10 +13,12 @@ export default {
     denied: 'Space Guide no puede avisarte porque sus notificaciones están desactivadas.',
     openSettings: 'Abrir ajustes',
     allow: 'Permitir',
+    reason:
+      'Para avisarte, Space Guide necesita permiso para mostrar notificaciones. Solo recibirás las que pidas.',
   },
   daily: {
     name: 'Recordatorio diario',
-    hint: 'Una notificación al día para mantener tu racha',
+    hint: 'Para mantener tu racha',
     time: 'Hora',
     title: 'Tu reto diario',
     body: 'Cinco preguntas nuevas sobre el universo, cada día.',

@@ -13,10 +13,12 @@ export default {
     denied: 'Space Guide ne peut pas vous prévenir : ses notifications sont désactivées.',
     openSettings: 'Réglages',
     allow: 'Autoriser',
+    reason:
+      'Pour vous alerter, Space Guide doit pouvoir afficher des notifications. Vous ne recevrez que celles que vous demandez.',
   },
   daily: {
     name: 'Rappel quotidien',
-    hint: 'Une notification par jour pour garder votre série',
+    hint: 'Pour garder votre série',
     time: 'Heure',
     title: 'Votre défi du jour',
     body: 'Cinq nouvelles questions sur l’Univers, chaque jour.',

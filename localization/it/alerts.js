@@ -13,10 +13,12 @@ export default {
     denied: 'Space Guide non può avvisarti perché le sue notifiche sono disattivate.',
     openSettings: 'Impostazioni',
     allow: 'Consenti',
+    reason:
+      'Per avvisarti, Space Guide ha bisogno del permesso di mostrare notifiche. Riceverai solo quelle che chiedi.',
   },
   daily: {
     name: 'Promemoria quotidiano',
-    hint: 'Una notifica al giorno per mantenere la serie',
+    hint: 'Per mantenere la tua serie',
     time: 'Ora',
     title: 'La tua sfida del giorno',
     body: 'Cinque nuove domande sull’universo, ogni giorno.',

@@ -43,6 +43,15 @@ export default function Offer() {
     setStatus(await purchasePro(product.id))
   }
 
+  const restoreButton = (
+      <Button
+        variant="secondary"
+        label={t('paywall:restore.action')}
+        isBusy={restoration.isRestoring}
+        disabled={status === 'purchasing'}
+        onPress={restoration.restore}
+      />
+  )
   const footer = (
     <>
       {notice && <Notice {...notice} />}
@@ -67,7 +76,7 @@ export default function Offer() {
     </>
   )
   return (
-    <PaywallFrame subtitle={t('paywall:tagline')} footer={footer}>
+    <PaywallFrame subtitle={t('paywall:tagline')} actions={restoreButton} footer={footer}>
       <Benefits />
       {!hasFailed && (
         <ProductPicker
@@ -80,13 +89,6 @@ export default function Offer() {
       <Text variant="caption" tone="muted" className="text-center">
         {t('paywall:smallPrint')}
       </Text>
-      <Button
-        variant="plain"
-        label={restoration.label}
-        isBusy={restoration.isRestoring}
-        disabled={status === 'purchasing'}
-        onPress={restoration.restore}
-      />
     </PaywallFrame>
   )
 }

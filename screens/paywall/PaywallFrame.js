@@ -24,12 +24,13 @@ function LegalLink({ label, routeName }) {
 }
 
 /** The picture, title and legal links around the offer and around the membership. */
-export default function PaywallFrame({ subtitle, footer, children }) {
+export default function PaywallFrame({ subtitle, actions, footer, children }) {
   const { t } = useTranslation()
   return (
     <Screen
       isModal
-      backdrop={<Backdrop source={COVERS.galaxies} height={260} opacities={[0.15, 0.55, 1]} />}
+      backdrop={<Backdrop source={COVERS.galaxies} height={240} opacities={[0.1, 0.6, 1]} />}
+      actions={actions}
       footer={footer}
     >
       <View className="grow justify-end gap-1 pb-1">

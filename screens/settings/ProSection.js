@@ -21,7 +21,7 @@ export default function ProSection() {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const { isPro, entitlement } = useEntitlement()
-  const { restore, isRestoring, label, notice } = useRestore()
+  const { restore, isRestoring, notice } = useRestore()
   return (
     <>
       <Card isPadded={false} onPress={() => navigation.navigate('Paywall')}>
@@ -43,7 +43,7 @@ export default function ProSection() {
       </Card>
       <RowGroup>
         {isSubscription(entitlement.productId) && <ManageSubscriptionRow />}
-        <Row icon="refresh-outline" title={label} disabled={isRestoring} onPress={restore} />
+        <Row icon="refresh-outline" title={isRestoring ? t('paywall:restore.busy') : t('paywall:restore.action')} disabled={isRestoring} onPress={restore} />
       </RowGroup>
       {notice && <Notice {...notice} />}
     </>

@@ -41,6 +41,16 @@ describe('a launch alert', () => {
     expect(services.reminders.alerts).toEqual([])
   })
 
+  test('explains the permission before the first prompt', async () => {
+    const { services } = await renderApp({ path: LAUNCH_PATH, notificationMode: 'undetermined' })
+
+    await press('Alert me 15 min before')
+    expect(await services.reminders.getPermission()).toBe('undetermined')
+
+    await press('Continue')
+    expect(services.reminders.alerts).toHaveLength(1)
+  })
+
   test('is not saved when the permission is denied', async () => {
     const app = await renderApp({ path: LAUNCH_PATH, notificationMode: 'denied' })
 

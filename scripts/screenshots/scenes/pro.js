@@ -82,6 +82,7 @@ export default [
       await scrollToReminders(driver)
     },
   },
+  { name: 'alert-permission', path: 'iss', options: { notificationMode: 'undetermined' }, run: pressPassAlert },
   { name: 'alert-set', path: 'iss', run: pressPassAlert },
   {
     name: 'alert-denied',
