@@ -85,7 +85,7 @@ export default {
       launches: 'Launches and crew',
       translation: 'Automatic translation',
       planets: 'Sun, Moon and planets',
-      worldMap: 'World map',
+      worldMap: 'World map and city lights',
       nebulae: 'Horsehead and Helix nebulae',
       andromeda: 'Andromeda Galaxy',
       pleiades: 'Pleiades',

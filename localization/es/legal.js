@@ -85,7 +85,7 @@ export default {
       launches: 'Lanzamientos y tripulación',
       translation: 'Traducción automática',
       planets: 'Sol, Luna y planetas',
-      worldMap: 'Mapa del mundo',
+      worldMap: 'Mapa del mundo y luces de las ciudades',
       nebulae: 'Nebulosas Cabeza de Caballo y de la Hélice',
       andromeda: 'Galaxia de Andrómeda',
       pleiades: 'Pléyades',

@@ -86,7 +86,7 @@ export default {
       launches: 'Lancements et équipages',
       translation: 'Traduction automatique',
       planets: 'Soleil, Lune et planètes',
-      worldMap: 'Carte du monde',
+      worldMap: 'Carte du monde et lumières des villes',
       nebulae: 'Nébuleuses de la Tête de Cheval et de l’Hélice',
       andromeda: 'Galaxie d’Andromède',
       pleiades: 'Pléiades',

@@ -85,7 +85,7 @@ export default {
       launches: 'Lanci ed equipaggio',
       translation: 'Traduzione automatica',
       planets: 'Sole, Luna e pianeti',
-      worldMap: 'Mappa del mondo',
+      worldMap: 'Mappa del mondo e luci delle città',
       nebulae: 'Nebulose Testa di Cavallo ed Elica',
       andromeda: 'Galassia di Andromeda',
       pleiades: 'Pleiadi',

@@ -44,13 +44,14 @@ export default function Offer() {
   }
 
   const restoreButton = (
-      <Button
-        variant="secondary"
-        label={t('paywall:restore.action')}
-        isBusy={restoration.isRestoring}
-        disabled={status === 'purchasing'}
-        onPress={restoration.restore}
-      />
+    <Button
+      variant="secondary"
+      className="max-w-[220px]"
+      label={t('paywall:restore.action')}
+      isBusy={restoration.isRestoring}
+      disabled={status === 'purchasing'}
+      onPress={restoration.restore}
+    />
   )
   const footer = (
     <>

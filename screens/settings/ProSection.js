@@ -43,7 +43,12 @@ export default function ProSection() {
       </Card>
       <RowGroup>
         {isSubscription(entitlement.productId) && <ManageSubscriptionRow />}
-        <Row icon="refresh-outline" title={isRestoring ? t('paywall:restore.busy') : t('paywall:restore.action')} disabled={isRestoring} onPress={restore} />
+        <Row
+          icon="refresh-outline"
+          title={isRestoring ? t('paywall:restore.busy') : t('paywall:restore.action')}
+          disabled={isRestoring}
+          onPress={restore}
+        />
       </RowGroup>
       {notice && <Notice {...notice} />}
     </>

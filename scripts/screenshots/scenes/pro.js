@@ -82,7 +82,12 @@ export default [
       await scrollToReminders(driver)
     },
   },
-  { name: 'alert-permission', path: 'iss', options: { notificationMode: 'undetermined' }, run: pressPassAlert },
+  {
+    name: 'alert-permission',
+    path: 'iss',
+    options: { notificationMode: 'undetermined' },
+    run: pressPassAlert,
+  },
   { name: 'alert-set', path: 'iss', run: pressPassAlert },
   {
     name: 'alert-denied',
