@@ -19,6 +19,17 @@ function createUsableOrbit({ line1, line2 }) {
   }
 }
 
+// The hub tile's search then serves the ISS screen, which would repeat it while it opens.
+let lastForecast = null
+
+function getCachedPasses(orbit, location, expiryMs) {
+  const key = JSON.stringify([orbit, location, expiryMs])
+  if (lastForecast?.key !== key) {
+    lastForecast = { key, passes: findForecastPasses(orbit, location, expiryMs) }
+  }
+  return lastForecast.passes
+}
+
 /** `{ feed, orbit, expiryMs }`. `orbit` is `null` until it is downloaded and once it has expired. */
 export function useIssOrbit() {
   const feed = useFeed('iss_tle')
@@ -34,7 +45,7 @@ export function useIssPasses() {
   const { location } = useLocation()
   const nowMs = useNow(PASS_UPDATE_INTERVAL_MS)
   const passes = useMemo(
-    () => (orbit && location ? findForecastPasses(orbit, location, expiryMs) : []),
+    () => (orbit && location ? getCachedPasses(orbit, location, expiryMs) : []),
     [orbit, location, expiryMs]
   )
   return useMemo(() => selectUpcomingPasses(passes, nowMs), [passes, nowMs])
