@@ -51,7 +51,9 @@ function useChallenge() {
   const { progress } = useProgress()
   const [challenge] = useState(() => {
     const attempt = findChallengeAttempt(progress, today)
-    if (progress.challenge) return progress.challenge
+    // A backup from another version of the app may name a question that this one lacks.
+    const canResume = progress.challenge?.questionIds.every((id) => findQuestion(id, language))
+    if (canResume) return progress.challenge
     if (attempt) return { ...attempt, date: today }
     return createChallenge({
       localDate: today,
