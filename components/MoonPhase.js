@@ -1,5 +1,5 @@
 import { View } from 'react-native'
-import Svg, { G, Path } from 'react-native-svg'
+import Svg, { Circle, G, Path } from 'react-native-svg'
 
 import nearSideImage from '../assets/moon/near-side.jpg'
 import Photo from './Photo.js'
@@ -27,7 +27,7 @@ export default function MoonPhase({ phase, latitude = 0, size }) {
   return (
     <View
       aria-hidden
-      className={`overflow-hidden rounded-full ${isTextured ? '' : 'bg-secondary'}`}
+      className="overflow-hidden rounded-full"
       style={{
         width: size,
         height: size,
@@ -37,6 +37,7 @@ export default function MoonPhase({ phase, latitude = 0, size }) {
       {isTextured && <Photo source={nearSideImage} />}
       <View className="absolute inset-0">
         <Svg width={size} height={size} viewBox="-100 -100 200 200">
+          {!isTextured && <Circle r={98} fill={colors.secondary} />}
           <G
             transform={phase.isWaxing ? 'scale(1 1)' : 'scale(-1 1)'}
             fill={isTextured ? colors.background : colors.raised}

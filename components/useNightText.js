@@ -4,6 +4,7 @@ import { getDurationMs } from '../domain/sky/intervals.js'
 import { useLocale } from '../state/language.js'
 
 const ILLUMINATION_STEP = 0.05
+const UNBREAKABLE_DASH = '\u00a0–\u2060\u00a0'
 
 /** Descriptions of a night that Home and the planner share. */
 export function useNightText() {
@@ -19,10 +20,10 @@ export function useNightText() {
     describeBestWindow({ bestWindow, bounds, location }) {
       if (!bestWindow) return t('sky:neverDark')
       if (getDurationMs(bestWindow) === getDurationMs(bounds)) return t('sky:darkAllDay')
-      return t('sky:darkest', {
-        start: formatTime(bestWindow.startMs, location.timeZone),
-        end: formatTime(bestWindow.endMs, location.timeZone),
-      })
+      const times = [bestWindow.startMs, bestWindow.endMs].map((timeMs) =>
+        formatTime(timeMs, location.timeZone)
+      )
+      return t('sky:darkest', { range: times.join(UNBREAKABLE_DASH) })
     },
   }
 }

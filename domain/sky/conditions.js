@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '../../utils/time.js'
+import { getZonedTimeMs } from '../../utils/timeZone.js'
 import {
   containsTime,
   findLongestInterval,
@@ -7,7 +8,7 @@ import {
   intersectIntervals,
 } from './intervals.js'
 import { getMoonPhase } from './moonPhase.js'
-import { getNightBounds, getNightEvents } from './night.js'
+import { getNightEvents } from './night.js'
 
 const MAXIMUM_SCORE = 100
 const FULL_MOON_PENALTY = 60
@@ -50,7 +51,7 @@ function getRating({ sunBelow }, score) {
 
 /** The phase at the middle of the night that begins on `localDate`. */
 export function getNightMoonPhase(localDate, timeZone) {
-  return getMoonPhase(getMidpointMs(getNightBounds(localDate, timeZone)))
+  return getMoonPhase(getZonedTimeMs(localDate, '23:59', timeZone))
 }
 
 /**

@@ -11,8 +11,8 @@ export function getCompassPoint(azimuth) {
 
 /** Classifies `altitude` (degrees above the horizon) for a description in words. */
 export function getAltitudeBand(altitude) {
-  if (altitude < 25) return 'low'
-  if (altitude < 50) return 'middle'
+  if (altitude < 30) return 'low'
+  if (altitude < 55) return 'middle'
   if (altitude < 75) return 'high'
   return 'overhead'
 }

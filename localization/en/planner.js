@@ -1,7 +1,6 @@
 export default {
   tonight: 'Tonight',
   weekdayNight: '{{weekday}} night',
-  nightOf: 'Night of {{date}}',
   comingNights: 'Coming nights',
   currentScore: 'Right now: {{score}}',
   cloudsExcluded: 'Clouds not included',
@@ -43,6 +42,8 @@ export default {
   },
   planNight: 'Plan this night',
   yourPlan: 'Your plan',
+  openPlan: 'Open your plan',
+  backToTonight: 'Back to tonight',
   calendar: {
     title: 'Sky calendar',
     events: 'This month',

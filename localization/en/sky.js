@@ -21,7 +21,7 @@ export default {
     noDarkness: 'Twilight all night',
     polarDay: 'Midnight Sun',
   },
-  darkest: 'Darkest {{start}} – {{end}}',
+  darkest: 'Darkest {{range}}',
   darkAllDay: 'Dark around the clock',
   neverDark: 'The Sun doesn’t set',
   issAt: 'ISS at {{time}}',

@@ -1,7 +1,6 @@
 export default {
   tonight: 'Esta noche',
   weekdayNight: '{{weekday}} noche',
-  nightOf: 'Noche del {{date}}',
   comingNights: 'Próximas noches',
   currentScore: 'Ahora mismo: {{score}}',
   cloudsExcluded: 'No incluye las nubes',
@@ -44,6 +43,8 @@ export default {
   },
   planNight: 'Planificar esta noche',
   yourPlan: 'Tu sesión',
+  openPlan: 'Abrir tu sesión',
+  backToTonight: 'Volver a esta noche',
   calendar: {
     title: 'Calendario del cielo',
     events: 'Este mes',

@@ -21,7 +21,7 @@ export default {
     noDarkness: 'Crepúsculo toda la noche',
     polarDay: 'Sol de medianoche',
   },
-  darkest: 'Más oscuro: {{start}} – {{end}}',
+  darkest: 'Más oscuro: {{range}}',
   darkAllDay: 'Oscuridad continua',
   neverDark: 'El Sol no se pone',
   issAt: 'ISS: {{time}}',

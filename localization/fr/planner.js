@@ -1,7 +1,6 @@
 export default {
-  tonight: 'Cette nuit',
+  tonight: 'Ce soir',
   weekdayNight: '{{weekday}} soir',
-  nightOf: 'Nuit du {{date}}',
   comingNights: 'Prochaines nuits',
   currentScore: 'En ce moment : {{score}}',
   cloudsExcluded: 'Nuages non pris en compte',
@@ -44,6 +43,8 @@ export default {
   },
   planNight: 'Préparer cette nuit',
   yourPlan: 'Votre séance',
+  openPlan: 'Ouvrir la séance',
+  backToTonight: 'Revenir à ce soir',
   calendar: {
     title: 'Calendrier du ciel',
     events: 'Ce mois-ci',

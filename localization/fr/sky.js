@@ -21,7 +21,7 @@ export default {
     noDarkness: 'Crépuscule toute la nuit',
     polarDay: 'Soleil de minuit',
   },
-  darkest: 'Au plus noir : {{start}} – {{end}}',
+  darkest: 'Au plus noir : {{range}}',
   darkAllDay: 'Nuit noire en continu',
   neverDark: 'Le Soleil ne se couche pas',
   issAt: 'ISS à {{time}}',

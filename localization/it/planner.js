@@ -1,7 +1,6 @@
 export default {
   tonight: 'Stanotte',
   weekdayNight: '{{weekday}} sera',
-  nightOf: 'Notte di {{date}}',
   comingNights: 'Prossime notti',
   currentScore: 'In questo momento: {{score}}',
   cloudsExcluded: 'Nuvole non considerate',
@@ -44,6 +43,8 @@ export default {
   },
   planNight: 'Pianifica questa notte',
   yourPlan: 'La tua sessione',
+  openPlan: 'Apri la sessione',
+  backToTonight: 'Torna a stanotte',
   calendar: {
     title: 'Calendario del cielo',
     events: 'Questo mese',

@@ -21,7 +21,7 @@ export default {
     noDarkness: 'Crepuscolo tutta la notte',
     polarDay: 'Sole di mezzanotte',
   },
-  darkest: 'Più buio: {{start}} – {{end}}',
+  darkest: 'Più buio: {{range}}',
   darkAllDay: 'Buio continuo',
   neverDark: 'Il Sole non tramonta',
   issAt: 'ISS: {{time}}',

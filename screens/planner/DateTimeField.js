@@ -27,7 +27,11 @@ export default function DateTimeField({ label, error, onChange, ...pickerProps }
   }
 
   return (
-    <Field label={label} error={error} className="flex-1">
+    <Field
+      label={label}
+      error={error}
+      className={mode === 'date' ? 'grow basis-40' : 'grow basis-28'}
+    >
       <Touchable
         aria-label={`${label}, ${valueText}`}
         pressedScale={0.98}

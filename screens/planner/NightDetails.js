@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 
 import Button from '../../components/Button.js'
 import Notice from '../../components/Notice.js'
@@ -7,12 +8,16 @@ import RowGroup from '../../components/RowGroup.js'
 import Section from '../../components/Section.js'
 import SegmentedControl from '../../components/SegmentedControl.js'
 import { EQUIPMENT_TYPES, recommendTargets } from '../../domain/sky/recommendations.js'
+import { useNow } from '../../state/clock.js'
 import { useSettings } from '../../state/settings.js'
+import { MINUTE_MS } from '../../utils/time.js'
 import NightTimeline from './NightTimeline.js'
 import PlanCard from './PlanCard.js'
 import TargetRow from './TargetRow.js'
 import { useNightTargets } from './useNightTargets.js'
 import { useNightPlan, usePlanActions } from './usePlanActions.js'
+
+const TARGET_UPDATE_INTERVAL_MS = 15 * MINUTE_MS
 
 /** The timeline, plan and recommended targets of `night`, a result of `useSelectedNight`. */
 export default function NightDetails({ night }) {
@@ -20,10 +25,15 @@ export default function NightDetails({ night }) {
   const navigation = useNavigation()
   const { settings, updateSettings } = useSettings()
   const { conditions, params } = night
-  const { startNewPlan } = usePlanActions()
+  const { openPlan, startNewPlan } = usePlanActions()
   const { plan, togglePlanTarget } = useNightPlan(conditions, night.siteName)
-  const targets = recommendTargets(useNightTargets(conditions), conditions, settings.equipment)
+  const nowMs = useNow(TARGET_UPDATE_INTERVAL_MS)
   const canPlan = night.nightDate >= night.tonightDate
+  // During the night, a target that has already set is no longer offered.
+  const remainingTargets = useNightTargets(conditions).filter(
+    ({ visibility }) => !canPlan || visibility?.intervals.some(({ endMs }) => endMs > nowMs)
+  )
+  const targets = recommendTargets(remainingTargets, conditions, settings.equipment)
 
   return (
     <>
@@ -31,12 +41,29 @@ export default function NightDetails({ night }) {
         conditions={conditions}
         targets={targets.filter(({ type }) => type !== 'messier')}
       />
-      <Button
-        variant="secondary"
-        icon="compass-outline"
-        label={t('planner:chart.title')}
-        onPress={() => navigation.navigate('SkyChart', { ...params, planId: plan?.id })}
-      />
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          className="grow basis-36"
+          variant="secondary"
+          icon="compass-outline"
+          label={t('planner:chart.title')}
+          onPress={() => navigation.navigate('SkyChart', { ...params, planId: plan?.id })}
+        />
+        {plan && (
+          <Button
+            className="grow basis-36"
+            label={t('planner:openPlan')}
+            onPress={() => openPlan(plan)}
+          />
+        )}
+        {!plan && canPlan && (
+          <Button
+            className="grow basis-36"
+            label={t('planner:planNight')}
+            onPress={() => startNewPlan(params)}
+          />
+        )}
+      </View>
       <Section
         title={t('planner:targets.title')}
         footnote={targets.length > 0 && t('planner:targets.footnote')}
@@ -67,9 +94,6 @@ export default function NightDetails({ night }) {
         <Section title={t('planner:yourPlan')}>
           <PlanCard plan={plan} />
         </Section>
-      )}
-      {!plan && canPlan && (
-        <Button label={t('planner:planNight')} onPress={() => startNewPlan(params)} />
       )}
     </>
   )

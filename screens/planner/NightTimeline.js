@@ -137,7 +137,7 @@ export default function NightTimeline({ conditions, targets }) {
   return (
     <Card className="gap-2" role="group" aria-label={t('planner:timeline.title')}>
       <View className="gap-1.5 pb-1.5">
-        <TwilightBand span={span} location={location} height={20} />
+        <TwilightBand sunBelow={conditions.sunBelow} span={span} height={20} />
         {bestWindow && (
           <View
             className="absolute inset-y-0 rounded-md border border-accent-text/40 bg-accent-text/10"

@@ -89,7 +89,7 @@ function SessionForm({ plan, initialFields }) {
       scrollRef={scrollRef}
       footer={footer}
     >
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-3">
         <DateTimeField
           mode="date"
           label={t('sessions:fields.date')}

@@ -8,13 +8,14 @@ import Card from '../../components/Card.js'
 import IconButton from '../../components/IconButton.js'
 import NotFoundScreen from '../../components/NotFoundScreen.js'
 import Notice from '../../components/Notice.js'
+import Row from '../../components/Row.js'
 import RowGroup from '../../components/RowGroup.js'
 import Screen from '../../components/Screen.js'
 import Section from '../../components/Section.js'
 import Text from '../../components/Text.js'
-import { getPlanLocation, getPlanNightDate, getPlanStartMs } from '../../domain/plans/plans.js'
+import { getPlanLocation, getPlanNightDate } from '../../domain/plans/plans.js'
 import { selectTargets } from '../../domain/sky/targets.js'
-import { useClockValue } from '../../state/clock.js'
+import { useCoordinateFormatter } from '../../state/location.js'
 import { useNightConditions } from '../../state/night.js'
 import { usePlans } from '../../state/plans.js'
 import NightSummary from './NightSummary.js'
@@ -28,9 +29,8 @@ function PlanDetails({ plan, onDelete }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const { editPlan } = usePlanActions()
+  const formatCoordinates = useCoordinateFormatter()
   const startText = usePlanStartText(plan)
-  const startMs = getPlanStartMs(plan)
-  const isUpcoming = useClockValue((timeMs) => timeMs < startMs)
   const date = getPlanNightDate(plan)
   const location = getPlanLocation(plan)
   const conditions = useNightConditions(date, location)
@@ -46,7 +46,7 @@ function PlanDetails({ plan, onDelete }) {
       overline={startText}
       actions={
         <>
-          {isUpcoming && <AlertButton kind="plan" id={plan.id} />}
+          <AlertButton kind="plan" id={plan.id} />
           <IconButton
             icon="create-outline"
             label={t('sessions:edit')}
@@ -76,6 +76,9 @@ function PlanDetails({ plan, onDelete }) {
           </Card>
         </Section>
       )}
+      <RowGroup>
+        <Row icon="location-outline" title={plan.site} subtitle={formatCoordinates(location, 4)} />
+      </RowGroup>
       <Button
         variant="danger"
         icon="trash-outline"

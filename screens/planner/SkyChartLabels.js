@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next'
 import { Text } from 'react-native'
 
 import { useTheme } from '../../components/ThemeProvider.js'
+import { LABEL_HEIGHT, layOutLabels } from '../../domain/sky/chartLabels.js'
 import { CHART_RADIUS } from '../../domain/sky/skyChart.js'
 import { useLocale } from '../../state/language.js'
-import { LABEL_HEIGHT, layOutLabels } from './chartLabels.js'
 import { TARGET_STYLES } from './targetStyles.js'
 import { useTargetName } from './useTargetName.js'
 
@@ -24,7 +24,7 @@ const LABEL_STYLE = {
 export default function SkyChartLabels({ sky, size, scale, toScreen }) {
   const { t } = useTranslation()
   const { language } = useLocale()
-  const { colors } = useTheme()
+  const { colors, isNight } = useTheme()
   const getTargetName = useTargetName()
   const createCandidate = (point, text, tone, offsets, fontWeight = '400') => ({
     ...toScreen(point),
@@ -45,11 +45,12 @@ export default function SkyChartLabels({ sky, size, scale, toScreen }) {
     ...['sun', 'moon']
       .filter((body) => sky[body])
       .map((body) =>
-        createCandidate(sky[body], t(`common:bodies.${body}`), 'primary', [18, -18], '600')
+        createCandidate(sky[body], t(`common:bodies.${body}`), 'primary', [18, -18, 33, -33], '600')
       ),
     ...sky.targets.map(({ object, ...point }) => {
-      const { tone } = TARGET_STYLES[object.type]
-      return createCandidate(point, getTargetName(object.id), tone, [15, -15], '600')
+      // The night equivalents of the target colours are too dim for text.
+      const tone = isNight ? 'primary' : TARGET_STYLES[object.type].tone
+      return createCandidate(point, getTargetName(object.id), tone, [16, -16, 31, -31], '600')
     }),
     ...sky.namedStars
       .filter(
@@ -61,11 +62,13 @@ export default function SkyChartLabels({ sky, size, scale, toScreen }) {
     ...sky.constellations
       .filter(({ object }) => object.rank <= lowestRank)
       .map(({ object, ...point }) =>
-        createCandidate(point, object.names[language], 'muted', [0, 12, -12])
+        createCandidate(point, object.names[language], 'muted', [0, 16, -16])
       ),
   ]
 
-  return layOutLabels(candidates, size).map(({ text, tone, fontWeight, x, y }) => (
+  const markerPoints = [sky.sun, sky.moon, ...sky.targets].filter(Boolean).map(toScreen)
+
+  return layOutLabels(candidates, markerPoints, size).map(({ text, tone, fontWeight, x, y }) => (
     <Text
       key={text}
       allowFontScaling={false}

@@ -1,6 +1,8 @@
 import { useCallback } from 'react'
 import { useTranslation } from 'react-i18next'
+import { useWindowDimensions } from 'react-native'
 
+import Button from '../../components/Button.js'
 import IconButton from '../../components/IconButton.js'
 import LocationPrompt from '../../components/location/LocationPrompt.js'
 import NightModeButton from '../../components/NightModeButton.js'
@@ -18,17 +20,25 @@ import ShortcutBar from './ShortcutBar.js'
 import { useSelectedNight } from './useSelectedNight.js'
 
 const DAYS_PER_WEEK = 7
+// In less width, "Wednesday night" wraps and pushes the strip down.
+const FULL_TITLE_MINIMUM_WIDTH = 390
 
-function useHeadings({ nightDate, tonightDate }) {
+function isInComingWeek({ nightDate, tonightDate }) {
+  const dayCount = countDaysBetween(tonightDate, nightDate)
+  return dayCount >= 0 && dayCount < DAYS_PER_WEEK
+}
+
+function useHeadings(night) {
+  const { nightDate, tonightDate } = night
   const { t } = useTranslation()
   const { formatDate } = useLocale()
-  const dayCount = countDaysBetween(tonightDate, nightDate)
-  const weekdayTitle = capitalize(
-    t('planner:weekdayNight', { weekday: formatDate(nightDate, 'weekday') })
-  )
+  const { width, fontScale } = useWindowDimensions()
+  const weekday = formatDate(nightDate, 'weekday')
+  const hasRoom = width / fontScale >= FULL_TITLE_MINIMUM_WIDTH
+  const weekdayTitle = capitalize(hasRoom ? t('planner:weekdayNight', { weekday }) : weekday)
   return {
-    title: dayCount === 0 ? t('planner:tonight') : weekdayTitle,
-    overline: formatDate(nightDate, dayCount >= 0 && dayCount < DAYS_PER_WEEK ? 'full' : 'long'),
+    title: nightDate === tonightDate ? t('planner:tonight') : weekdayTitle,
+    overline: formatDate(nightDate, isInComingWeek(night) ? 'full' : 'long'),
   }
 }
 
@@ -69,22 +79,33 @@ export default function TonightScreen({ navigation }) {
     </>
   )
 
+  const returnButton = !isInComingWeek(night) && (
+    <Button
+      variant="plain"
+      icon="return-up-back"
+      label={t('planner:backToTonight')}
+      onPress={() => selectDate(tonightDate)}
+    />
+  )
+
   return (
     <Screen isTopLevel {...headings} actions={actions}>
       {conditions ? (
         <>
           <ShortcutBar night={night} />
           <NightStrip
-            firstDate={tonightDate}
+            tonightDate={tonightDate}
             selectedDate={night.nightDate}
             location={conditions.location}
             onSelect={selectDate}
           />
+          {returnButton}
           <NightSummary conditions={conditions} />
           <NightDetails night={night} />
         </>
       ) : (
         <>
+          {returnButton}
           <MoonWithoutLocation night={night} />
           <ShortcutBar night={night} />
         </>

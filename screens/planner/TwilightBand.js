@@ -3,34 +3,44 @@ import { View } from 'react-native'
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg'
 
 import { useTheme } from '../../components/ThemeProvider.js'
-import { getSunAltitude, SUN_ALTITUDE_LIMITS } from '../../domain/sky/darkness.js'
-import { getDurationMs } from '../../domain/sky/intervals.js'
+import { getDurationMs, intersectIntervals } from '../../domain/sky/intervals.js'
 
-const STOP_COUNT = 48
+const TONES_BY_SUN_LIMIT = {
+  horizon: 'orange',
+  civil: 'navy',
+  nautical: 'midnight',
+  astronomical: 'background',
+}
+const DAYLIGHT_STOPS = [0, 1].map((offset) => ({ offset, tone: 'blue' }))
 
-function getSkyTone(sunAltitude) {
-  if (sunAltitude < SUN_ALTITUDE_LIMITS.astronomical) return 'background'
-  if (sunAltitude < SUN_ALTITUDE_LIMITS.nautical) return 'midnight'
-  if (sunAltitude < SUN_ALTITUDE_LIMITS.civil) return 'navy'
-  return sunAltitude < SUN_ALTITUDE_LIMITS.horizon ? 'blue' : 'orange'
+/** One gradient stop wherever the Sun crosses a limit. */
+function listStops(sunBelow, span) {
+  const createStop = (timeMs, tone) => ({
+    offset: (timeMs - span.startMs) / getDurationMs(span),
+    tone,
+  })
+  const stages = Object.entries(TONES_BY_SUN_LIMIT).flatMap(([limitName, tone]) =>
+    intersectIntervals(sunBelow[limitName], [span]).map((interval) => ({ ...interval, tone }))
+  )
+  // In this order, stages that share an edge of `span` stay nested after the stable sort.
+  return [
+    ...stages.map(({ startMs, tone }) => createStop(startMs, tone)),
+    ...stages.map(({ endMs, tone }) => createStop(endMs, tone)).reverse(),
+  ].sort((first, second) => first.offset - second.offset)
 }
 
 /** The colour of the sky from the start to the end of `span`. */
-export default function TwilightBand({ span, location, height }) {
+export default function TwilightBand({ sunBelow, span, height }) {
   const { colors } = useTheme()
   const gradientId = `twilight${useId().replace(/\W/g, '')}`
-  const stops = Array.from({ length: STOP_COUNT }, (_, index) => {
-    const offset = index / (STOP_COUNT - 1)
-    const sunAltitude = getSunAltitude(span.startMs + offset * getDurationMs(span), location)
-    return { offset, tone: getSkyTone(sunAltitude) }
-  })
+  const stops = sunBelow.horizon.length > 0 ? listStops(sunBelow, span) : DAYLIGHT_STOPS
   return (
     <View aria-hidden className="overflow-hidden rounded-md" style={{ height }}>
       <Svg width="100%" height={height}>
         <Defs>
           <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="0">
-            {stops.map(({ offset, tone }) => (
-              <Stop key={offset} offset={offset} stopColor={colors[tone]} />
+            {stops.map(({ offset, tone }, index) => (
+              <Stop key={index} offset={offset} stopColor={colors[tone]} />
             ))}
           </LinearGradient>
         </Defs>

@@ -4,6 +4,6 @@ export const TARGET_STYLES = {
   planet: { icon: 'planet', tone: 'warning' },
   satellite: { icon: 'rocket', tone: 'accentText' },
   shower: { icon: 'sparkles', tone: 'violet' },
-  messier: { icon: 'aperture', tone: 'sky' },
-  custom: { icon: 'star', tone: 'muted' },
+  messier: { icon: 'star', tone: 'sky' },
+  custom: { icon: 'locate', tone: 'muted' },
 }

@@ -113,6 +113,7 @@ function buildStars() {
       .filter(
         ({ id, properties }) => properties.mag <= FAINTEST_NAMED_STAR_MAGNITUDE || id === POLARIS_ID
       )
+      .toSorted((first, second) => first.properties.mag - second.properties.mag)
       .map(({ id, geometry, properties }) => ({
         name: names[id].name,
         magnitude: properties.mag,

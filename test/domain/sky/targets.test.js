@@ -1,7 +1,7 @@
 import messierObjects from '../../../assets/sky/messier.json'
 import { getNightConditions } from '../../../domain/sky/conditions.js'
 import { recommendTargets } from '../../../domain/sky/recommendations.js'
-import { createIssTarget, listNightTargets } from '../../../domain/sky/targets.js'
+import { createIssTarget, listNightTargets, selectTargets } from '../../../domain/sky/targets.js'
 import { ROME, SOUTH_POLE, SYDNEY, TROMSO } from './sites.js'
 
 function findVisibility(targetId, localDate, location) {
@@ -89,4 +89,13 @@ describe('recommendTargets', () => {
   test('offers nothing on a polar day', () => {
     expect(listRecommendations('2027-06-21', TROMSO, 'telescope')).toEqual([])
   })
+})
+
+test('selectTargets sorts by best time and keeps free text last', () => {
+  const targets = listNightTargets(getNightConditions('2027-01-08', ROME), messierObjects)
+  expect(selectTargets(targets, ['Comet', 'planet:jupiter', 'messier:42'])).toMatchObject([
+    { id: 'messier:42' },
+    { id: 'planet:jupiter' },
+    { id: 'Comet', type: 'custom' },
+  ])
 })
