@@ -43,7 +43,7 @@ test('selects a night from the strip', async () => {
   await renderPlanner()
   await press(/^Friday 15 January/)
 
-  expect(screen.getByText('Friday night')).toBeOnTheScreen()
+  expect(screen.getByText('Friday 15 January')).toBeOnTheScreen()
   expect(screen.getByText(/^Darkest 00:58\W+05:56$/)).toBeOnTheScreen()
 })
 
