@@ -9,9 +9,11 @@ import RootNavigator from './navigation/RootNavigator.js'
 import { AlertsProvider } from './state/alerts.js'
 import { ArticlesProvider } from './state/articles.js'
 import { ClockProvider } from './state/clock.js'
+import { DailyImageProvider } from './state/dailyImage.js'
 import { EntitlementProvider } from './state/entitlement.js'
 import { FeedsProvider } from './state/feeds.js'
 import { DeviceLocationUpdater } from './state/location.js'
+import { NetworkProvider } from './state/network.js'
 import { PlansProvider } from './state/plans.js'
 import { ProgressProvider } from './state/progress.js'
 import { ServicesProvider } from './state/services.js'
@@ -28,7 +30,9 @@ const PROVIDERS = [
   EntitlementProvider,
   ArticlesProvider,
   ProgressProvider,
+  NetworkProvider,
   FeedsProvider,
+  DailyImageProvider,
   PlansProvider,
   AlertsProvider,
 ]

@@ -1,9 +1,9 @@
-import { useId } from 'react'
 import { View } from 'react-native'
 import Svg, { Defs, LinearGradient, Polygon, Stop } from 'react-native-svg'
 
 import Icon from './Icon.js'
 import { useTheme } from './ThemeProvider.js'
+import { useSvgId } from './useSvgId.js'
 
 const HEXAGON_POINTS = '50,4 90,27 90,73 50,96 10,73 10,27'
 const INNER_HEXAGON_POINTS = '50,13 82,31.5 82,68.5 50,87 18,68.5 18,31.5'
@@ -55,7 +55,7 @@ const ICONS_BY_BADGE_ID = {
 
 export default function BadgeEmblem({ badge, isUnlocked = true, size = 68 }) {
   const { colors } = useTheme()
-  const gradientId = `badge${useId().replace(/\W/g, '')}`
+  const gradientId = useSvgId()
   const [startColor, endColor] = isUnlocked ? GRADIENTS_BY_METRIC[badge.metric] : LOCKED_GRADIENT
   const fill = `url(#${gradientId})`
   return (

@@ -1,10 +1,10 @@
 import { Image } from 'expo-image'
-import { useId } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Svg, { FeColorMatrix, Filter, Image as SvgImage } from 'react-native-svg'
 
 import { LUMINANCE_WEIGHTS, NIGHT_TINT } from './theme.js'
 import { useTheme } from './ThemeProvider.js'
+import { useSvgId } from './useSvgId.js'
 
 const NIGHT_MATRIX = [
   ...NIGHT_TINT.flatMap((tint) => [...LUMINANCE_WEIGHTS.map((weight) => weight * tint), 0, 0]),
@@ -15,7 +15,7 @@ const ASPECT_RATIO_RULES = { cover: 'xMidYMid slice', contain: 'xMidYMid meet', 
 
 // iOS has no style filter that tints, so night mode draws the image through SVG.
 function NightImage({ source, fit, onLoad }) {
-  const filterId = `night${useId().replace(/\W/g, '')}`
+  const filterId = useSvgId()
   return (
     <Svg width="100%" height="100%">
       <Filter id={filterId} colorInterpolationFilters="sRGB">

@@ -1,8 +1,10 @@
 // Saved states for the dev panel, screenshots, benchmarks and tests.
 import { getStorageKey, serializeRecord } from '../services/recordFormat.js'
 import { articlesRecord } from '../state/records/articlesRecord.js'
+import { plansRecord } from '../state/records/plansRecord.js'
 import { progressRecord } from '../state/records/progressRecord.js'
 import { settingsRecord } from '../state/records/settingsRecord.js'
+import { buildWeeklyPlans } from './buildPlan.js'
 import { simulateLearner } from './simulateLearner.js'
 
 export const ROME_SETTINGS = {
@@ -41,13 +43,16 @@ function buildLearnerRecords(parameters) {
 /** Each takes `{ timeMs, timeZone }` and returns a list for `createStorageEntries`. */
 export const SCENARIOS = {
   fresh: () => [],
+  freshInRome: () => [buildRecord(settingsRecord, ROME_SETTINGS)],
   firstMonth: (clock) =>
     buildLearnerRecords({
       ...clock,
       daysAgo: countDown(28).filter((day) => day !== 13),
       readCount: 21,
     }),
-  tenYears: (clock) =>
-    buildLearnerRecords({ ...clock, daysAgo: countDown(3650), readCount: 240, isPro: true }),
+  tenYears: (clock) => [
+    ...buildLearnerRecords({ ...clock, daysAgo: countDown(3650), readCount: 240, isPro: true }),
+    { record: plansRecord, data: buildWeeklyPlans(clock, 500) },
+  ],
   damaged: () => [{ record: progressRecord, text: '{"version":1,"data":{"xp":' }],
 }

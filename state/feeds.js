@@ -3,8 +3,7 @@ import { useCallback, useMemo } from 'react'
 import { isFeedDue, isFeedOutdated } from '../domain/live/freshness.js'
 import { useClock } from './clock.js'
 import { createStateContext } from './createStateContext.js'
-import { DailyImageProvider } from './dailyImage.js'
-import { NetworkProvider, useIsConnected } from './network.js'
+import { useIsConnected } from './network.js'
 import { usePolling } from './polling.js'
 import { feedsRecord } from './records/feedsRecord.js'
 import { useServices } from './services.js'
@@ -48,7 +47,7 @@ function useFeedState(feedKey) {
   )
 }
 
-const [FeedStatesProvider, useFeeds] = createStateContext('Feeds', function useValue() {
+export const [FeedsProvider, useFeeds] = createStateContext('Feeds', function useValue() {
   const tle = useFeedState('iss_tle')
   const launches = useFeedState('launches')
   const kp = useFeedState('kp')
@@ -56,18 +55,6 @@ const [FeedStatesProvider, useFeeds] = createStateContext('Feeds', function useV
   const crew = useFeedState('crew')
   return useMemo(() => ({ iss_tle: tle, launches, kp, neo, crew }), [tle, launches, kp, neo, crew])
 })
-export { useFeeds }
-
-/** Provides everything that comes from the server. */
-export function FeedsProvider({ children }) {
-  return (
-    <NetworkProvider>
-      <FeedStatesProvider>
-        <DailyImageProvider>{children}</DailyImageProvider>
-      </FeedStatesProvider>
-    </NetworkProvider>
-  )
-}
 
 /**
  * The cached state of one key of `FEEDS`: `{ data, fetchedAtMs, isLoading, isRefreshing, hasFailed,

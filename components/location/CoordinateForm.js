@@ -4,12 +4,11 @@ import { useTranslation } from 'react-i18next'
 import {
   createCoordinateInputs,
   readCoordinateInputs,
-  setInputText,
 } from '../../domain/location/coordinateInput.js'
 import { createLocation } from '../../domain/location/location.js'
 import Button from '../Button.js'
 import Text from '../Text.js'
-import CoordinateField from './CoordinateField.js'
+import CoordinateFields from './CoordinateFields.js'
 
 export default function CoordinateForm({ initialLocation, onSubmit }) {
   const { t } = useTranslation()
@@ -24,16 +23,7 @@ export default function CoordinateForm({ initialLocation, onSubmit }) {
 
   return (
     <>
-      {Object.entries(inputs).map(([axis, input]) => (
-        <CoordinateField
-          key={axis}
-          axis={axis}
-          input={input}
-          showsError={showsErrors}
-          onChangeText={(text) => setInputs(setInputText(inputs, axis, text))}
-          onChange={(nextInput) => setInputs({ ...inputs, [axis]: nextInput })}
-        />
-      ))}
+      <CoordinateFields inputs={inputs} showsErrors={showsErrors} onChange={setInputs} />
       <Text variant="caption" tone="muted">
         {t('location:pasteHint')}
       </Text>

@@ -14,11 +14,11 @@ const CHOICES = {
   isOnline: [true, false],
   serverMode: FAKE_SERVER_MODES,
   ownedProductId: [null, 'pro_monthly', 'pro_yearly', 'pro_lifetime'],
-  purchaseOutcome: ['purchased', 'pending', 'cancelled', 'failed'],
+  purchaseOutcome: ['purchased', 'pending', 'cancelled', 'failed', 'hanging'],
   storeMode: ['ok', 'slow', 'unavailable'],
   currency: ['EUR', 'USD', 'GBP', 'CHF', 'MXN'],
   locationMode: ['granted', 'denied', 'unavailable', 'timeout'],
-  notificationMode: ['granted', 'denied'],
+  notificationMode: ['granted', 'undetermined', 'denied'],
 }
 
 function ButtonGrid({ actions }) {

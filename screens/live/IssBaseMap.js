@@ -1,4 +1,4 @@
-import { memo, useId } from 'react'
+import { memo } from 'react'
 import { StyleSheet } from 'react-native'
 import Svg, { ClipPath, Image, Path } from 'react-native-svg'
 
@@ -6,6 +6,7 @@ import cityLightsImage from '../../assets/map/city-lights.png'
 import earthImage from '../../assets/map/earth.jpg'
 import Photo from '../../components/Photo.js'
 import { useTheme } from '../../components/ThemeProvider.js'
+import { useSvgId } from '../../components/useSvgId.js'
 import { getNightPolygons } from '../../domain/orbit/mapShapes.js'
 import { useNow } from '../../state/clock.js'
 import { MINUTE_MS } from '../../utils/time.js'
@@ -21,7 +22,7 @@ const SHADING_LAYER_OPACITY = 0.2
 /** The world with its day and night shading. */
 function IssBaseMap() {
   const { colors, isNight } = useTheme()
-  const clipId = `darkness${useId().replace(/\W/g, '')}`
+  const clipId = useSvgId()
   const timeMs = useNow(SHADING_INTERVAL_MS)
   const paths = SHADING_SUN_ALTITUDES.map((altitude) =>
     createMapPath(getNightPolygons(timeMs, altitude))

@@ -1,4 +1,3 @@
-import { useId } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg'
@@ -7,6 +6,7 @@ import Card from '../../components/Card.js'
 import Chip from '../../components/Chip.js'
 import Text from '../../components/Text.js'
 import { useTheme } from '../../components/ThemeProvider.js'
+import { useSvgId } from '../../components/useSvgId.js'
 import { KP_INTERVAL_MS, MAX_KP } from '../../contracts/feeds.js'
 import { getKpLevel } from '../../domain/live/kp.js'
 import { useLocale } from '../../state/language.js'
@@ -20,7 +20,7 @@ const CURTAIN_PATHS = [
 /** Aurora curtains whose brightness follows `kp`. */
 function Curtains({ kp }) {
   const { colors } = useTheme()
-  const gradientId = `curtain${useId().replace(/\W/g, '')}`
+  const gradientId = useSvgId()
   return (
     <View aria-hidden className="pointer-events-none absolute inset-x-0 top-0 h-28">
       <Svg width="100%" height="100%" viewBox="0 0 360 112" preserveAspectRatio="none">

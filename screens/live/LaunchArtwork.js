@@ -1,4 +1,3 @@
-import { useId } from 'react'
 import { View } from 'react-native'
 import Svg, {
   Circle,
@@ -11,6 +10,7 @@ import Svg, {
 } from 'react-native-svg'
 
 import { useTheme } from '../../components/ThemeProvider.js'
+import { useSvgId } from '../../components/useSvgId.js'
 
 const STAR_POSITIONS = [
   [150, 22],
@@ -25,7 +25,7 @@ const STAR_POSITIONS = [
 /** A long-exposure launch arc that fills the top of its parent. */
 export default function LaunchArtwork() {
   const { colors } = useTheme()
-  const id = useId().replace(/\W/g, '')
+  const id = useSvgId()
   return (
     <View aria-hidden className="pointer-events-none absolute inset-0">
       <Svg width="100%" height="100%" viewBox="0 0 360 220" preserveAspectRatio="xMaxYMin slice">

@@ -10,7 +10,10 @@ import Text from '../../components/Text.js'
 export default function LiveTile({ feed, routeName, icon, label, value, detail }) {
   const navigation = useNavigation()
   return (
-    <Card onPress={() => navigation.navigate(routeName)} className="min-h-[132px] shrink grow gap-1">
+    <Card
+      onPress={() => navigation.navigate(routeName)}
+      className="min-h-[132px] shrink grow gap-1"
+    >
       <View className="mb-1 flex-row flex-wrap items-center justify-between">
         <Text variant="label">{label}</Text>
         <Icon name={icon} size={18} tone="accentText" />

@@ -2,16 +2,15 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import Button from '../../components/Button.js'
-import CoordinateField from '../../components/location/CoordinateField.js'
+import CoordinateFields from '../../components/location/CoordinateFields.js'
 import TextField from '../../components/TextField.js'
-import { createCoordinateInputs, setInputText } from '../../domain/location/coordinateInput.js'
+import { createCoordinateInputs } from '../../domain/location/coordinateInput.js'
 import SiteSheet from './SiteSheet.js'
 
 /** The site name and coordinates of `draft`. `onChange` receives the changed properties. */
 export default function SiteFields({ draft, siteError, showsErrors, onChange }) {
   const { t } = useTranslation()
   const [isChoosingSite, setIsChoosingSite] = useState(false)
-  const inputs = draft.coordinateInputs
   const changeInputs = (coordinateInputs) => onChange({ coordinateInputs, timeZone: undefined })
 
   function selectSite({ name, location }) {
@@ -29,16 +28,11 @@ export default function SiteFields({ draft, siteError, showsErrors, onChange }) 
         returnKeyType="done"
         onChangeText={(site) => onChange({ site })}
       />
-      {Object.entries(inputs).map(([axis, input]) => (
-        <CoordinateField
-          key={axis}
-          axis={axis}
-          input={input}
-          showsError={showsErrors}
-          onChangeText={(text) => changeInputs(setInputText(inputs, axis, text))}
-          onChange={(nextInput) => changeInputs({ ...inputs, [axis]: nextInput })}
-        />
-      ))}
+      <CoordinateFields
+        inputs={draft.coordinateInputs}
+        showsErrors={showsErrors}
+        onChange={changeInputs}
+      />
       <Button
         variant="secondary"
         icon="location-outline"

@@ -1,8 +1,8 @@
-import { useId } from 'react'
 import { View } from 'react-native'
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg'
 
 import { useTheme } from '../../components/ThemeProvider.js'
+import { useSvgId } from '../../components/useSvgId.js'
 import { getDurationMs, intersectIntervals } from '../../domain/sky/intervals.js'
 
 const TONES_BY_SUN_LIMIT = {
@@ -32,7 +32,7 @@ function listStops(sunBelow, span) {
 /** The colour of the sky from the start to the end of `span`. */
 export default function TwilightBand({ sunBelow, span, height }) {
   const { colors } = useTheme()
-  const gradientId = `twilight${useId().replace(/\W/g, '')}`
+  const gradientId = useSvgId()
   const stops = sunBelow.horizon.length > 0 ? listStops(sunBelow, span) : DAYLIGHT_STOPS
   return (
     <View aria-hidden className="overflow-hidden rounded-md" style={{ height }}>

@@ -7,8 +7,8 @@ import serveDirectory from 'serve-handler'
 
 import { createFakeServer } from '../../dev/server/createFakeServer.js'
 
-const REPOSITORY_ROOT = path.join(import.meta.dirname, '../..')
-const EXPORT_DIRECTORY = path.join(REPOSITORY_ROOT, 'dev/dist')
+const DEV_DIRECTORY = path.join(import.meta.dirname, '../../dev')
+const EXPORT_DIRECTORY = path.join(DEV_DIRECTORY, 'dist')
 
 const CHROMIUM_ARGUMENTS = [
   '--use-angle=swiftshader',
@@ -22,8 +22,8 @@ const CHROMIUM_ARGUMENTS = [
 ]
 
 function exportPreview() {
-  execFileSync('npx', ['expo', 'export', '--platform', 'web', 'dev'], {
-    cwd: REPOSITORY_ROOT,
+  execFileSync('npx', ['expo', 'export', '--platform', 'web'], {
+    cwd: DEV_DIRECTORY,
     stdio: ['ignore', 'ignore', 'inherit'],
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_PUBLIC_API_URL: '' },
   })

@@ -5,7 +5,7 @@ import { ROME_SETTINGS } from '../../dev/scenarios.js'
 import { alertsRecord } from '../../state/records/alertsRecord.js'
 import { plansRecord } from '../../state/records/plansRecord.js'
 import { HOUR_MS, MINUTE_MS } from '../../utils/time.js'
-import { buildPlan } from '../domain/plans/buildPlan.js'
+import { buildPlan } from '../../dev/buildPlan.js'
 import { advanceClock, DEFAULT_TIME, fillField, press, renderApp } from '../support/renderApp.js'
 
 const NOW_MS = Date.parse(DEFAULT_TIME)

@@ -1,3 +1,4 @@
+import { buildPlan } from '../../../dev/buildPlan.js'
 import { plansRecord } from '../../../state/records/plansRecord.js'
 import { addDays } from '../../../utils/calendar.js'
 
@@ -5,19 +6,11 @@ const SYDNEY = { lat: -33.87, lon: 151.21, timeZone: 'Australia/Sydney' }
 const LONDON = { lat: 51.51, lon: -0.13, timeZone: 'Europe/London' }
 const TROMSO = { lat: 69.65, lon: 18.96, timeZone: 'Europe/Oslo' }
 
-const PLAN = {
+const PLAN = buildPlan({
   id: 'first',
-  date: '2027-01-15',
-  startTime: '21:00',
-  site: 'Campo Felice',
-  lat: 42.22,
-  lon: 13.42,
-  timeZone: 'Europe/Rome',
   targets: ['planet:jupiter', 'messier:42', 'messier:45', 'messier:7', 'Double Cluster'],
   notes: 'Park by the ski lift. Bring the red torch and a spare battery.',
-  createdAt: '2027-01-02T10:00:00.000Z',
-  updatedAt: '2027-01-02T10:00:00.000Z',
-}
+})
 
 const PLANS = [
   PLAN,

@@ -5,7 +5,7 @@ import {
   pruneAlerts,
 } from '../../../domain/alerts/alerts.js'
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../utils/time.js'
-import { buildPlan } from '../plans/buildPlan.js'
+import { buildPlan } from '../../../dev/buildPlan.js'
 
 const NOW_MS = Date.parse('2027-01-10T12:00:00Z')
 const NO_SOURCES = { plans: [], launches: null, passes: null }

@@ -15,7 +15,7 @@ import {
 } from '../../../state/records/backupRecords.js'
 import { NIGHT_MODES, settingsRecord } from '../../../state/records/settingsRecord.js'
 import { createMemoryStorage } from '../../support/createMemoryStorage.js'
-import { buildPlan } from '../plans/buildPlan.js'
+import { buildPlan } from '../../../dev/buildPlan.js'
 
 const TIME_MS = Date.parse('2027-01-10T12:00:00Z')
 const FIXTURE_TEXT = readFileSync(path.resolve('test/fixtures/backup-format-1.json'), 'utf8')

@@ -4,7 +4,7 @@ import {
   listRecentSites,
   partitionPlans,
 } from '../../../domain/plans/plans.js'
-import { buildPlan } from './buildPlan.js'
+import { buildPlan } from '../../../dev/buildPlan.js'
 
 test("getPlanStartMs reads the start in the site's time zone", () => {
   const plan = buildPlan({ timeZone: 'Australia/Sydney' })

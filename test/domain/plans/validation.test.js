@@ -1,6 +1,6 @@
 import { sessionPlanSchema } from '../../../domain/plans/schema.js'
 import { validatePlanFields } from '../../../domain/plans/validation.js'
-import { buildPlan } from './buildPlan.js'
+import { buildPlan } from '../../../dev/buildPlan.js'
 
 const nowMs = Date.parse('2027-01-11T02:00+01:00')
 

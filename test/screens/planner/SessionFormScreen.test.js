@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native'
 
 import { ROME_SETTINGS } from '../../../dev/scenarios.js'
 import { plansRecord } from '../../../state/records/plansRecord.js'
-import { buildPlan } from '../../domain/plans/buildPlan.js'
+import { buildPlan } from '../../../dev/buildPlan.js'
 import { fillField, press, renderApp } from '../../support/renderApp.js'
 
 async function renderForm({ query = '', plans = [], ...options } = {}) {

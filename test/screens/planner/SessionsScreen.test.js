@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native'
 
 import { MAX_PLAN_COUNT } from '../../../domain/plans/schema.js'
 import { plansRecord } from '../../../state/records/plansRecord.js'
-import { buildPlan } from '../../domain/plans/buildPlan.js'
+import { buildPlan } from '../../../dev/buildPlan.js'
 import { press, renderApp } from '../../support/renderApp.js'
 
 function renderSessions(plans) {

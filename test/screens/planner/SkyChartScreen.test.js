@@ -3,7 +3,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { ROME_SETTINGS } from '../../../dev/scenarios.js'
 import { plansRecord } from '../../../state/records/plansRecord.js'
-import { buildPlan } from '../../domain/plans/buildPlan.js'
+import { buildPlan } from '../../../dev/buildPlan.js'
 import { advanceClock, renderApp } from '../../support/renderApp.js'
 
 function renderChart(options) {

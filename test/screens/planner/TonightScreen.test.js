@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native'
 import { ROME_SETTINGS } from '../../../dev/scenarios.js'
 import { plansRecord } from '../../../state/records/plansRecord.js'
 import { settingsRecord } from '../../../state/records/settingsRecord.js'
-import { buildPlan } from '../../domain/plans/buildPlan.js'
+import { buildPlan } from '../../../dev/buildPlan.js'
 import { press, renderApp, resumeAppAt } from '../../support/renderApp.js'
 
 const TROMSO_SETTINGS = { ...ROME_SETTINGS, lat: 69.65, lon: 18.96, timeZone: 'Europe/Oslo' }
