@@ -7,7 +7,7 @@ import Touchable from './Touchable.js'
 
 const VARIANTS = {
   primary: { surface: 'bg-accent border-accent-text/40', tone: 'onAccent' },
-  secondary: { surface: 'bg-raised border-hairline', tone: 'primary' },
+  secondary: { surface: 'bg-raised border-divider', tone: 'primary' },
   danger: { surface: 'bg-error/10 border-error/40', tone: 'error' },
   plain: { surface: 'border-transparent', tone: 'accentText' },
 }

@@ -7,7 +7,7 @@ export const TINTED_SURFACE_CLASSES = {
   accentText: 'border-accent-text/35 bg-accent-text/10',
   warning: 'border-warning/35 bg-warning/10',
   error: 'border-error/35 bg-error/10',
-  secondary: 'border-hairline bg-raised',
+  secondary: 'border-divider bg-raised',
 }
 
 export default function Chip({ label, icon, tone = 'accentText', children, ...props }) {

@@ -3,7 +3,7 @@ import Touchable from './Touchable.js'
 
 /** A 44 pt round button. `label` is its accessible name; `isPlain` removes the outline. */
 export default function IconButton({ icon, label, tone, isPlain = false, disabled, ...props }) {
-  const surface = isPlain ? '' : 'border border-hairline bg-background/60'
+  const surface = isPlain ? '' : 'border border-divider bg-background/60'
   const opacity = disabled ? 'opacity-30' : ''
   return (
     <Touchable

@@ -9,7 +9,7 @@ export default function RowGroup({ children, ...props }) {
     <Card isPadded={false} {...props}>
       {Children.toArray(children).map((child, index) => (
         <Fragment key={child.key}>
-          {index > 0 && <View className="mx-4 h-px bg-hairline" />}
+          {index > 0 && <View className="mx-4 h-px bg-divider" />}
           {child}
         </Fragment>
       ))}

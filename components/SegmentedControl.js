@@ -9,7 +9,7 @@ export default function SegmentedControl({ label, options, value, onChange }) {
     <View
       role="radiogroup"
       aria-label={label}
-      className="flex-row flex-wrap rounded-button border border-hairline bg-background/60 p-0.5"
+      className="flex-row flex-wrap rounded-button border border-divider bg-background/60 p-0.5"
     >
       {options.map((option) => {
         const isSelected = option.value === value

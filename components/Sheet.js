@@ -37,7 +37,7 @@ export default function Sheet({ title, onClose, children }) {
           <FadeIn style={{ width: '100%', maxWidth: MAX_SHEET_WIDTH, flexShrink: 1 }}>
             <View
               onAccessibilityEscape={onClose}
-              className="shrink rounded-t-sheet border border-b-0 border-hairline bg-panel"
+              className="shrink rounded-t-sheet border border-b-0 border-divider bg-panel"
             >
               <View className="flex-row items-center gap-2 pb-1 pl-4 pr-2 pt-2">
                 <Text variant="title" role="heading" className="flex-1 py-2">

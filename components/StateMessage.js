@@ -8,7 +8,7 @@ import Text from './Text.js'
 export default function StateMessage({ icon, tone = 'accentText', title, message, action }) {
   return (
     <View className="grow items-center justify-center gap-2 px-4 py-8">
-      <View className="mb-2 size-24 items-center justify-center rounded-full border border-hairline">
+      <View className="mb-2 size-24 items-center justify-center rounded-full border border-divider">
         <View className="size-16 items-center justify-center rounded-full bg-raised">
           <Icon name={icon} size={30} tone={tone} />
         </View>

@@ -12,7 +12,7 @@ function ValueCell({ label, value, onPress, hasDivider, width }) {
       accessible
       role={onPress ? 'button' : undefined}
       onPress={onPress}
-      className={`min-h-11 grow items-center justify-between gap-0.5 border-hairline px-1 ${hasDivider ? 'border-l' : ''} ${onPress ? 'active:opacity-60' : ''}`}
+      className={`min-h-11 grow items-center justify-between gap-0.5 border-divider px-1 ${hasDivider ? 'border-l' : ''} ${onPress ? 'active:opacity-60' : ''}`}
       style={{ width }}
     >
       <Text variant="label" className="text-center">

@@ -104,7 +104,7 @@ export const PRESS_SPRING = { damping: 24, stiffness: 420, mass: 0.5 }
 export const TAILWIND_THEME = {
   colors: {
     transparent: 'transparent',
-    hairline: 'rgb(var(--color-primary) / 0.11)',
+    divider: 'rgb(var(--color-primary) / 0.11)',
     ...Object.fromEntries(
       Object.keys(DAY_COLORS)
         .map(toKebabCase)

@@ -46,7 +46,7 @@ export default function TabBar({ state, navigation, insets, isRail }) {
   return (
     <View
       role="tablist"
-      className={`border-hairline bg-background ${layout}`}
+      className={`border-divider bg-background ${layout}`}
       style={{ paddingBottom: insets.bottom }}
     >
       {state.routes.map((route, index) => (

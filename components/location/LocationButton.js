@@ -16,7 +16,7 @@ export default function LocationButton() {
     <Touchable
       aria-label={name ? t('location:change', { name }) : t('location:set')}
       onPress={() => navigation.navigate('Location')}
-      className="min-h-11 max-w-[150px] flex-row items-center gap-1.5 rounded-button border border-hairline bg-panel px-3"
+      className="min-h-11 max-w-[150px] flex-row items-center gap-1.5 rounded-button border border-divider bg-panel px-3"
     >
       <Icon name={source === 'device' ? 'navigate-outline' : 'location-outline'} size={16} />
       <Text

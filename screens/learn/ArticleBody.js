@@ -74,7 +74,7 @@ function Table({ rows }) {
         <View
           key={rowIndex}
           accessible
-          className={`flex-row gap-2 px-3 py-2.5 ${rowIndex === 0 ? 'bg-raised' : 'border-t border-hairline'}`}
+          className={`flex-row gap-2 px-3 py-2.5 ${rowIndex === 0 ? 'bg-raised' : 'border-t border-divider'}`}
         >
           {cells.map((spans, index) => (
             <Text

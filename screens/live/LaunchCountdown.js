@@ -21,7 +21,7 @@ export default function LaunchCountdown({ launch }) {
       {Object.entries(countsByUnit).map(([unit, count]) => (
         <View
           key={unit}
-          className="flex-1 items-center rounded-button border border-hairline bg-background/70 py-2"
+          className="flex-1 items-center rounded-button border border-divider bg-background/70 py-2"
         >
           <Text variant="value" isNumeric>
             {String(count).padStart(2, '0')}

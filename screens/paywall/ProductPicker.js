@@ -11,7 +11,7 @@ import { useLocale } from '../../state/language.js'
 function ProductOption({ product, savingPercent, isSelected, ...props }) {
   const { t } = useTranslation()
   const { formatPercent } = useLocale()
-  const surface = isSelected ? 'border-accent-text bg-accent-text/10' : 'border-hairline bg-panel'
+  const surface = isSelected ? 'border-accent-text bg-accent-text/10' : 'border-divider bg-panel'
   return (
     <Touchable
       role="radio"

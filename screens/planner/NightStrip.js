@@ -24,7 +24,7 @@ const NightButton = memo(function NightButton({ date, location, isSelected, widt
   const { t } = useTranslation()
   const { formatDate } = useLocale()
   const { score } = useNightConditions(date, location)
-  const surface = isSelected ? 'border-accent-text bg-accent-text/10' : 'border-hairline bg-panel'
+  const surface = isSelected ? 'border-accent-text bg-accent-text/10' : 'border-divider bg-panel'
   return (
     <View style={{ width, paddingHorizontal: ITEM_PADDING }}>
       <Touchable

@@ -151,7 +151,7 @@ export default function NightTimeline({ conditions, targets }) {
       </View>
       <TimeAxis span={span} timeZone={location.timeZone} />
       {bestWindow && (
-        <View className="flex-row flex-wrap items-center justify-between gap-x-4 gap-y-1 border-t border-hairline pt-3">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-4 gap-y-1 border-t border-divider pt-3">
           <View className="flex-row items-center gap-1.5">
             <View className="size-3 rounded-sm border border-accent-text/60 bg-accent-text/15" />
             <Text variant="caption" tone="accentText">

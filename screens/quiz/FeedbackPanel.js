@@ -28,7 +28,7 @@ export default function FeedbackPanel({ question, isCorrect, isLast, onContinue 
 
   return (
     <FadeIn style={PANEL_STYLE}>
-      <View className="mx-2 mb-2 shrink gap-1 rounded-sheet border border-hairline bg-panel p-4">
+      <View className="mx-2 mb-2 shrink gap-1 rounded-sheet border border-divider bg-panel p-4">
         <ScrollView indicatorStyle="white" persistentScrollbar>
           <View className="mb-1.5 flex-row items-center gap-2">
             <Icon name={isCorrect ? 'checkmark-circle' : 'close-circle-outline'} tone={tone} />

@@ -6,8 +6,8 @@ import Text from '../../components/Text.js'
 import Touchable from '../../components/Touchable.js'
 
 const APPEARANCES = {
-  open: { surface: 'border-hairline bg-panel', tone: 'primary' },
-  other: { surface: 'border-hairline bg-panel', tone: 'muted' },
+  open: { surface: 'border-divider bg-panel', tone: 'primary' },
+  other: { surface: 'border-divider bg-panel', tone: 'muted' },
   correct: {
     surface: 'border-accent-text bg-accent-text/10',
     tone: 'primary',

@@ -14,7 +14,7 @@ const RECORDS_BY_CACHE = {
 
 // A screen that threw would have been replaced by the recovery screen, which has no such control.
 async function visitEveryFeedScreen() {
-  await press('Picture of the day')
+  await press(/^Picture of the day/)
   await press('Back')
   await openTab('Explore')
   for (const tile of LIVE_TILES) {
