@@ -1,1 +1,95 @@
-export default {}
+export default {
+  title: 'Sistema solar',
+  cardOverline: '3D interactivo',
+  sceneSummary: 'El Sol y los ocho planetas en sus órbitas. Elige uno en la lista para conocerlo.',
+  scaleNote: 'El modelo no está a escala',
+  loading: 'Cargando los planetas… {{percent}}',
+  unavailable: 'No se pudo iniciar la vista 3D. Aun así puedes explorar cada planeta aquí debajo.',
+  view: {
+    zoomIn: 'Acercar',
+    zoomOut: 'Alejar',
+    reset: 'Restablecer la vista',
+    show: 'Mostrar: {{name}}',
+  },
+  time: {
+    speed: 'Velocidad',
+    date: 'Fecha',
+    now: 'Ahora',
+    paused: 'En pausa',
+    pause: 'Pausar',
+    play: 'Reanudar',
+  },
+  kinds: {
+    star: 'Estrella',
+    rocky: 'Mundo rocoso',
+    gasGiant: 'Gigante gaseoso',
+    iceGiant: 'Gigante helado',
+  },
+  positions: {
+    sun: 'Enana amarilla',
+    mercury: '1.er planeta',
+    venus: '2.º planeta',
+    earth: '3.er planeta',
+    mars: '4.º planeta',
+    jupiter: '5.º planeta',
+    saturn: '6.º planeta',
+    uranus: '7.º planeta',
+    neptune: '8.º planeta',
+  },
+  descriptions: {
+    sun: 'Nuestra estrella reúne el 99,8 % de la masa del sistema solar y nos lleva alrededor de la Vía Láctea. Nunca la mires sin un filtro solar.',
+    mercury:
+      'El planeta más pequeño y veloz. Casi sin atmósfera, pasa de 430 °C de día a −180 °C de noche.',
+    venus:
+      'El planeta más caliente, a 465 °C, gira al revés. Aquí ves la superficie volcánica que ocultan sus nubes ácidas.',
+    earth:
+      'El único mundo conocido con vida. Los océanos cubren el 71 %, y una gran Luna estabiliza la inclinación que nos da las estaciones.',
+    mars: 'Un desierto frío, rojo de óxido, por el que corrieron ríos. Su monte Olimpo es dos veces y media más alto que el Everest.',
+    jupiter:
+      'Más del doble de masa que todos los demás planetas juntos, y una tormenta tan ancha como la Tierra: la Gran Mancha Roja.',
+    saturn:
+      'Menos denso que el agua y rodeado de anillos de hielo de 270 000 km de diámetro, pero en general de solo unos 10 metros de grosor.',
+    uranus:
+      'Gira tumbado, así que cada polo tiene 42 años de día y luego 42 de noche. El metano le da su pálido color azul verdoso.',
+    neptune:
+      'El planeta más lejano se descubrió con cálculos antes de identificarlo en el cielo. Sus vientos alcanzan los 2000 km/h.',
+  },
+  detail: {
+    expand: 'Ampliar la ficha',
+    radius: 'Radio',
+    mass: 'Masa',
+    dayLength: 'Duración del día',
+    rotation: 'Rotación',
+    orbitalPeriod: 'Periodo orbital',
+    moons: 'Lunas conocidas',
+    asOf: 'Recuento de {{date}}',
+    earthDistance: 'Distancia actual a la Tierra',
+    sunDistance: 'Distancia actual al Sol',
+    lightTime: 'Tiempo que tarda la luz',
+    relatedArticles: 'Artículos relacionados',
+    galacticOrbit: 'Una vuelta a la Vía Láctea',
+  },
+  tonight: {
+    visible: 'Visible esta noche, {{start}}–{{end}}',
+    notVisible: 'No es visible esta noche',
+    ended: 'Ya no se ve (visible hasta: {{end}})',
+    best: 'Mejor hora: {{time}}, {{direction}}',
+    equipment: {
+      eyes: 'A simple vista',
+      binoculars: 'Prismáticos',
+      telescope: 'Telescopio',
+    },
+    question: '¿Se ve esta noche?',
+    setLocation: 'Indica tu ubicación para saberlo',
+  },
+  units: {
+    km: '{{value}} km',
+    kg: '{{value}} kg',
+    millionKm: '{{value}} millones de km',
+    earthMasses: '{{value}} veces la de la Tierra',
+    days: '{{value}} días',
+    years: '{{value}} años',
+    millionYears: '{{value}} millones de años',
+    minutesSeconds: '{{minutes}} min {{seconds}} s',
+  },
+}

@@ -1,0 +1,26 @@
+import { screen } from '@testing-library/react-native'
+
+import { press, renderApp } from '../../support/renderApp.js'
+
+// With a cold cache, Babel transforms three during the test.
+jest.setTimeout(180_000)
+
+const mockOnThreeEvaluated = jest.fn()
+
+jest.mock('expo-gl', () => require('../../support/fakeExpoGl.js'))
+jest.mock('three', () => {
+  mockOnThreeEvaluated()
+  return jest.requireActual('three')
+})
+
+test('three is first evaluated when the screen opens, without process.emitWarning', async () => {
+  // React Native does not define process.emitWarning.
+  process.emitWarning = undefined
+  await renderApp({ path: 'explore' })
+  expect(mockOnThreeEvaluated).not.toHaveBeenCalled()
+
+  await press('Solar System')
+
+  expect(mockOnThreeEvaluated).toHaveBeenCalled()
+  expect(screen.getByText('Sizes and distances are not to scale')).toBeOnTheScreen()
+})
