@@ -41,6 +41,8 @@ const android = {
   package: APPLICATION_ID,
   versionCode: BUILD_NUMBER,
   allowBackup: false,
+  // An inexact alarm can be later than the ISS pass that it announces.
+  permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
   adaptiveIcon: {
     foregroundImage: './assets/app/adaptive-foreground.png',
     backgroundImage: './assets/app/adaptive-background.png',

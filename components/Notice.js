@@ -4,12 +4,13 @@ import { TINTED_SURFACE_CLASSES } from './Chip.js'
 import Icon from './Icon.js'
 import Text from './Text.js'
 import Touchable from './Touchable.js'
+import { useAnnouncement } from './useAnnouncement.js'
 
-/** An inline banner. `action` is `{ label, onPress }`. */
+/** An inline banner, announced unless its `tone` is the neutral `secondary`. `action` is `{ label, onPress }`. */
 export default function Notice({ message, icon = 'alert-circle', tone = 'warning', action }) {
+  useAnnouncement(tone === 'secondary' ? null : message)
   return (
     <View
-      aria-live="polite"
       className={`flex-row items-center gap-2.5 rounded-button border px-3 ${TINTED_SURFACE_CLASSES[tone]}`}
     >
       <Icon name={icon} size={18} tone={tone} />

@@ -1,13 +1,19 @@
 import { Image } from 'expo-image'
-import { StyleSheet, View } from 'react-native'
+import { Platform, StyleSheet, View } from 'react-native'
 import Svg, { FeColorMatrix, Filter, Image as SvgImage } from 'react-native-svg'
 
 import { LUMINANCE_WEIGHTS, NIGHT_TINT } from './theme.js'
 import { useTheme } from './ThemeProvider.js'
 import { useSvgId } from './useSvgId.js'
 
+const SRGB_GAMMA = 2.2
+
+// iOS applies the matrix in linear light, where the same red needs far less green and blue.
+const MATRIX_TINT =
+  Platform.OS === 'ios' ? NIGHT_TINT.map((tint) => tint ** SRGB_GAMMA) : NIGHT_TINT
+
 const NIGHT_MATRIX = [
-  ...NIGHT_TINT.flatMap((tint) => [...LUMINANCE_WEIGHTS.map((weight) => weight * tint), 0, 0]),
+  ...MATRIX_TINT.flatMap((tint) => [...LUMINANCE_WEIGHTS.map((weight) => weight * tint), 0, 0]),
   ...[0, 0, 0, 1, 0],
 ].join(' ')
 
@@ -34,7 +40,14 @@ function NightImage({ source, fit, onLoad }) {
 }
 
 /** An image that fills its parent, red in night mode. It is decorative unless it has a `label`. */
-export default function Photo({ source, fit = 'cover', label, onLoad, onError }) {
+export default function Photo({
+  source,
+  fit = 'cover',
+  label,
+  isFullResolution = false,
+  onLoad,
+  onError,
+}) {
   const { isNight } = useTheme()
   const accessibility = label
     ? { accessible: true, role: 'img', 'aria-label': label }
@@ -47,6 +60,7 @@ export default function Photo({ source, fit = 'cover', label, onLoad, onError })
         <Image
           source={source}
           contentFit={fit}
+          allowDownscaling={!isFullResolution}
           alt=""
           style={StyleSheet.absoluteFill}
           onLoad={onLoad}

@@ -1,5 +1,5 @@
 import { createContext, use, useEffect, useState } from 'react'
-import { AccessibilityInfo, View } from 'react-native'
+import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import FadeIn from './FadeIn.js'
@@ -22,7 +22,6 @@ export function ToastProvider({ children }) {
 
   useEffect(() => {
     if (!toast) return
-    AccessibilityInfo.announceForAccessibility(toast.message)
     const timer = setTimeout(
       () => setToast(null),
       toast.action ? DURATION_WITH_ACTION_MS : DURATION_MS

@@ -1,17 +1,20 @@
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { Platform, View } from 'react-native'
 
 import Icon from '../components/Icon.js'
 import Text from '../components/Text.js'
 import Touchable from '../components/Touchable.js'
 import { TABS } from './tabs.js'
 
+// VoiceOver has no trait for the tab role, and would read a tab as plain text.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab'
+
 function TabButton({ tab, isSelected, isRail, onPress }) {
   const { t } = useTranslation()
   const tone = isSelected ? 'primary' : 'muted'
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
       aria-selected={isSelected}
       onPress={onPress}
       pressedScale={0.9}
@@ -46,6 +49,7 @@ export default function TabBar({ state, navigation, insets, isRail }) {
   return (
     <View
       role="tablist"
+      testID="tab-bar"
       className={`border-divider bg-background ${layout}`}
       style={{ paddingBottom: insets.bottom }}
     >

@@ -10,8 +10,8 @@ function getPermissionState({ granted, canAskAgain }) {
   return canAskAgain ? 'undetermined' : 'denied'
 }
 
-function createContent({ title, body, path }) {
-  return { title, body, data: { path }, sound: true }
+function createContent({ title, body, path, timeMs }) {
+  return { title, body, data: { path, timeMs }, sound: true }
 }
 
 function scheduleDailyReminder(time, content) {
@@ -28,17 +28,19 @@ function scheduleDailyReminder(time, content) {
   })
 }
 
-async function replaceScheduledAlerts(alerts) {
-  const requests = await Notifications.getAllScheduledNotificationsAsync()
-  for (const { identifier } of requests) {
-    if (identifier !== DAILY_ID) await Notifications.cancelScheduledNotificationAsync(identifier)
+async function replaceScheduledAlerts(alerts, nowMs) {
+  for (const { identifier, content } of await Notifications.getAllScheduledNotificationsAsync()) {
+    // Android may deliver late, and an overdue alert would not be scheduled again.
+    const isOverdue = content.data.timeMs <= nowMs
+    if (identifier === DAILY_ID || isOverdue) continue
+    await Notifications.cancelScheduledNotificationAsync(identifier)
   }
-  for (const { timeMs, ...content } of alerts) {
+  for (const alert of alerts) {
     await Notifications.scheduleNotificationAsync({
-      content: createContent(content),
+      content: createContent(alert),
       trigger: {
         type: Notifications.SchedulableTriggerInputTypes.DATE,
-        date: timeMs,
+        date: alert.timeMs,
         channelId: ALERT_CHANNEL_ID,
       },
     })
@@ -96,8 +98,8 @@ export function createReminders() {
 
     cancel: () => enqueue(cancelDailyReminder),
 
-    /** Replaces every one-time notification. Each is a content with a `timeMs`. */
-    replaceAlerts: (alerts) => enqueue(() => replaceScheduledAlerts(alerts)),
+    /** Replaces the one-time notifications due after `nowMs`. Each is a content with a `timeMs`. */
+    replaceAlerts: (alerts, nowMs) => enqueue(() => replaceScheduledAlerts(alerts, nowMs)),
 
     /** Calls `listener(path)` for each tap, including the one that launched the app. */
     subscribeToTaps(listener) {

@@ -47,6 +47,6 @@ export function useNotificationSchedule({ alerts, sources, permission }) {
       timeMs: event.deliveryTimeMs,
       ...createAlertContent(event, { t, formatTime }),
     }))
-    reminders.replaceAlerts(notifications).catch(() => showFailure())
+    reminders.replaceAlerts(notifications, getTimeMs()).catch(() => showFailure())
   }, [reminders, isReady, isGranted, alerts, sources, getTimeMs, t, formatTime])
 }

@@ -36,7 +36,7 @@ export const liveRoutes = {
   },
   ImageViewer: {
     coversTabs: true,
-    options: { animation: 'fade' },
+    options: { animation: 'fade', fullScreenGestureEnabled: false },
     getComponent: () => require('../../screens/daily-image/ImageViewerScreen.js').default,
   },
 }

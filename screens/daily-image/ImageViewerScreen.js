@@ -6,6 +6,7 @@ import { View } from 'react-native'
 import Photo from '../../components/Photo.js'
 import Screen from '../../components/Screen.js'
 import Text from '../../components/Text.js'
+import { useTheme } from '../../components/ThemeProvider.js'
 import { useArchiveImage } from '../../state/dailyImage.js'
 
 const MAX_SCALE = 6
@@ -15,6 +16,8 @@ export default function ImageViewerScreen({ route }) {
   const { entry, imageUri } = useArchiveImage(route.params.date)
   // The large file is downloaded only for someone who zooms; the small one stays beneath it.
   const [hasZoomed, setHasZoomed] = useState(false)
+  // Night mode draws at the size of the view, where the large file would add no detail.
+  const showsLargeFile = !useTheme().isNight && hasZoomed && Boolean(entry?.hdUrl)
   return (
     <Screen
       isModal
@@ -35,7 +38,9 @@ export default function ImageViewerScreen({ route }) {
             onDoubleTap={() => setHasZoomed(true)}
           >
             <Photo source={{ uri: imageUri }} fit="contain" label={entry.title} />
-            {hasZoomed && entry.hdUrl && <Photo source={{ uri: entry.hdUrl }} fit="contain" />}
+            {showsLargeFile && (
+              <Photo isFullResolution source={{ uri: entry.hdUrl }} fit="contain" />
+            )}
           </Zoomable>
         )}
       </View>

@@ -40,7 +40,7 @@ export default function HomeScreen({ navigation }) {
         <Backdrop
           source={earthImage}
           height={width / EARTH_ASPECT_RATIO}
-          opacities={[0.5, 0.25, 0.45]}
+          opacities={[0.45, 0.15, 0.6]}
         />
       }
       actions={

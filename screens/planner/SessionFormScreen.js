@@ -8,7 +8,6 @@ import LeaveConfirmation from '../../components/LeaveConfirmation.js'
 import NotFoundScreen from '../../components/NotFoundScreen.js'
 import Notice from '../../components/Notice.js'
 import Screen from '../../components/Screen.js'
-import TextField from '../../components/TextField.js'
 import { useToast } from '../../components/Toast.js'
 import { createDefaultPlanFields } from '../../domain/plans/defaults.js'
 import { createDraft, readDraft } from '../../domain/plans/draft.js'
@@ -24,6 +23,7 @@ import { useClock, useNow } from '../../state/clock.js'
 import { usePlans } from '../../state/plans.js'
 import { getLocalDate } from '../../utils/timeZone.js'
 import DateTimeField from './DateTimeField.js'
+import NotesField from './NotesField.js'
 import SiteFields from './SiteFields.js'
 import TargetsField from './TargetsField.js'
 import TimeZoneNote from './TimeZoneNote.js'
@@ -120,14 +120,11 @@ function SessionForm({ plan, initialFields }) {
         error={getErrorText('targets')}
         onChange={(targets) => changeDraft({ targets })}
       />
-      <TextField
-        multiline
-        label={t('sessions:fields.notes')}
-        placeholder={t('sessions:form.notesPlaceholder')}
-        value={draft.notes}
-        hint={`${countCharacters(draft.notes)} / ${NOTES_MAX_LENGTH}`}
+      <NotesField
+        notes={draft.notes}
         error={getErrorText('notes')}
-        onChangeText={(notes) => changeDraft({ notes })}
+        scrollRef={scrollRef}
+        onChange={(notes) => changeDraft({ notes })}
       />
       <LeaveConfirmation
         isEnabled={hasUnsavedChanges}

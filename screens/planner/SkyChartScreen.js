@@ -58,7 +58,9 @@ function TimeControl({ conditions, span, timeMs, onChange }) {
       </View>
       <Slider
         aria-label={t('planner:chart.time')}
-        aria-valuetext={timeText}
+        // The native slider does not read the aria-* props.
+        accessibilityLabel={t('planner:chart.time')}
+        accessibilityValue={{ text: timeText }}
         style={{ height: 44 }}
         minimumValue={0}
         maximumValue={Math.floor(getDurationMs(span) / MINUTE_MS)}

@@ -1,12 +1,12 @@
-import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AccessibilityInfo, ScrollView, View } from 'react-native'
+import { ScrollView, View } from 'react-native'
 
 import Button from '../../components/Button.js'
 import FadeIn from '../../components/FadeIn.js'
 import Icon from '../../components/Icon.js'
 import Text from '../../components/Text.js'
 import { MAX_CONTENT_WIDTH } from '../../components/theme.js'
+import { useAnnouncement } from '../../components/useAnnouncement.js'
 import ArticleLink from './ArticleLink.js'
 
 const PANEL_STYLE = {
@@ -22,9 +22,7 @@ export default function FeedbackPanel({ question, isCorrect, isLast, onContinue 
   const verdict = isCorrect ? t('quiz:correct') : t('quiz:wrong')
   const tone = isCorrect ? 'accentText' : 'error'
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${verdict}. ${explanation}`)
-  }, [verdict, explanation])
+  useAnnouncement(`${verdict}. ${explanation}`)
 
   return (
     <FadeIn style={PANEL_STYLE}>

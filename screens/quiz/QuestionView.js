@@ -1,11 +1,12 @@
-import { useEffect, useRef } from 'react'
+import { useRef } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AccessibilityInfo, ScrollView, useWindowDimensions, View } from 'react-native'
+import { ScrollView, useWindowDimensions, View } from 'react-native'
 
 import Backdrop from '../../components/Backdrop.js'
 import { COVERS } from '../../components/covers.js'
 import Screen, { SCROLL_PROPS } from '../../components/Screen.js'
 import Text from '../../components/Text.js'
+import { useAnnouncement } from '../../components/useAnnouncement.js'
 import { getOptionOrder } from '../../domain/quiz/selection.js'
 import FeedbackPanel from './FeedbackPanel.js'
 import OptionButton from './OptionButton.js'
@@ -32,9 +33,7 @@ function Question({ flow, seed }) {
   const isCompact =
     useWindowDimensions().height < SHORT_WINDOW_HEIGHT || prompt.length > LONG_PROMPT_LENGTH
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(prompt)
-  }, [prompt])
+  useAnnouncement(prompt)
 
   // The feedback panel shortens the list, which then scrolls to keep the correct option in view.
   function revealCorrectOption({ nativeEvent: { layout } }) {

@@ -72,13 +72,13 @@ for (const [category, image] of Object.entries(covers)) {
 const EARTH_SIZE = 1300
 const earth = await createGlobeLayer('earthmap2k.jpg', {
   size: EARTH_SIZE,
-  latitude: 84,
+  latitude: 88,
   longitude: 12,
   light: [0.25, -0.6, 0.75],
-  left: 0,
+  left: 70,
   top: 0,
 })
-await sharp(await composeLayers(EARTH_SIZE, EARTH_SIZE, [earth]))
-  .extract({ left: 0, top: 740, width: 1000, height: 560 })
+await sharp(await composeLayers(EARTH_SIZE + 70, EARTH_SIZE + 100, [earth]))
+  .extract({ left: 0, top: 800, width: 1000, height: 560 })
   .jpeg({ quality: 82, mozjpeg: true })
   .toFile(path.join(ASSETS_DIRECTORY, 'covers/home.jpg'))

@@ -46,9 +46,20 @@ test('concurrent replaceAlerts calls leave the last list and the daily reminder'
   const reminders = createReminders()
   await reminders.schedule('19:00', CONTENT)
 
-  await Promise.all([1000, 2000].map((timeMs) => reminders.replaceAlerts([{ ...CONTENT, timeMs }])))
+  await Promise.all(
+    [1000, 2000].map((timeMs) => reminders.replaceAlerts([{ ...CONTENT, timeMs }], 0))
+  )
 
   expect(listTriggers()).toMatchObject([{ type: 'daily' }, { type: 'date', date: 2000 }])
+})
+
+test('replaceAlerts keeps an overdue alert that the system has yet to deliver', async () => {
+  const reminders = createReminders()
+  await reminders.replaceAlerts([{ ...CONTENT, timeMs: 1000 }], 0)
+
+  await reminders.replaceAlerts([], 1500)
+
+  expect(listTriggers()).toMatchObject([{ date: 1000 }])
 })
 
 test.each([

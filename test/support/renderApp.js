@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native'
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native'
 import { AppState, Linking } from 'react-native'
 
 import App from '../../App.js'
@@ -47,7 +47,7 @@ export async function fillField(label, text) {
 }
 
 export async function openTab(name) {
-  fireEvent.press(screen.getByRole('tab', { name }))
+  fireEvent.press(within(screen.getByTestId('tab-bar')).getByText(name))
   await advanceClock()
 }
 
