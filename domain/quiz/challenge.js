@@ -12,7 +12,6 @@ export function createChallenge({ localDate, timeMs, isPro, listQuestions }) {
     `${localDate}/levels`
   )
   const questionIds = shuffleItems(CATEGORIES, localDate)
-    .filter((category) => listQuestions({ category, level: 'beginner' }).length > 0)
     .slice(0, CHALLENGE_LENGTH)
     .map((category, index) => {
       const candidates = listQuestions({ category, level: levels[index % levels.length] })

@@ -1,4 +1,4 @@
-import { existsSync, readFileSync } from 'node:fs'
+import { readFileSync } from 'node:fs'
 import path from 'node:path'
 import { z } from 'zod'
 
@@ -49,7 +49,6 @@ export function readLibrary(contentDirectory, categories) {
   }
 
   function parseJsonFile(file, schema) {
-    if (!existsSync(path.join(contentDirectory, file))) return []
     return parseFile(file, (text) => schema.parse(JSON.parse(text))) ?? []
   }
 

@@ -65,7 +65,7 @@ function* validateVersion(article, language, articleIds) {
     if (!articleIds.has(targetId) || targetId === article.id) yield `broken link to "${targetId}"`
   }
   if (language === 'en') yield* validateEnglish(version)
-  else if (article.versions.en) yield* validateTranslation(version, article.versions.en)
+  else yield* validateTranslation(version, article.versions.en)
 }
 
 /** Yields `{ file, cause }` for each rule that an article breaks. */
@@ -79,7 +79,7 @@ export function* validateArticles({ articles }) {
     if (article.isPro === (article.level === 'beginner')) {
       yield { file: indexFile, cause: `"${article.id}": expected isPro ${!article.isPro}` }
     }
-    for (const language of LANGUAGES.filter((code) => article.versions[code])) {
+    for (const language of LANGUAGES) {
       for (const cause of validateVersion(article, language, articleIds)) {
         yield { file: `${article.directory}/${language}.md`, cause }
       }

@@ -67,12 +67,18 @@ test('a duplicate article id is rejected', () => {
   expectProblem(INDEX_FILE, 'duplicate id')
 })
 
+test('a course of 23 articles is rejected', () => {
+  editJson(INDEX_FILE, (entries) => entries.pop())
+  expectProblem(INDEX_FILE, 'has 23 articles; expected 24')
+})
+
 test('a free article above Beginner level is rejected', () => {
   editJson(INDEX_FILE, (entries) => (entries[6].isPro = false))
   expectProblem(INDEX_FILE, 'expected isPro true')
 })
 
 test.each([
+  ['has 4 questions on', (questions) => questions.pop()],
   ['duplicate id', ([first, second]) => (second.id = first.id)],
   ['duplicate prompt.it', ([first, second]) => (second.prompt.it = first.prompt.it.toUpperCase())],
   ['options.es are not four distinct texts', ([{ options }]) => (options.es[1] = options.es[0])],
