@@ -9,7 +9,7 @@ export function useRestore() {
   const { restorePro } = useEntitlement()
   const [status, setStatus] = useState('idle')
 
-  async function restore() {
+  async function restorePurchases() {
     setStatus('restoring')
     try {
       setStatus((await restorePro()) ? 'restored' : 'empty')
@@ -24,7 +24,7 @@ export function useRestore() {
     failed: { tone: 'error', message: t('paywall:restore.failed') },
   }
   return {
-    restore,
+    restorePurchases,
     isRestoring: status === 'restoring',
     notice: noticesByStatus[status] ?? null,
     clearNotice: () => setStatus('idle'),

@@ -36,10 +36,22 @@ function subtractOffset(text, offsetDegrees) {
   return Math.round((Number(text) - offsetDegrees) * 100) / 100
 }
 
+/** The position alone, which is much cheaper to read than the whole city. */
+export function decodeCityPosition({ lines }, lineOffset) {
+  const startIndex = lines.indexOf('@', lineOffset) + 1
+  const [latitudeText, longitudeText] = lines
+    .slice(startIndex, lines.indexOf('\n', startIndex))
+    .split(';')
+  return {
+    latitude: subtractOffset(latitudeText, 90),
+    longitude: subtractOffset(longitudeText, 180),
+  }
+}
+
 /** `lineOffset` is the index of the line's first character, which also ranks it by population. */
 export function decodeCity({ lines, regions, countryNames }, lineOffset, language) {
   const line = lines.slice(lineOffset, lines.indexOf('\n', lineOffset))
-  const [, namesText, latitudeText, longitudeText, regionIndex] = line.split(';')
+  const [, namesText, , , regionIndex] = line.split(';')
   const [countryCode, stateCode, timeZone] = regions[regionIndex]
   const languageIndex = Math.max(0, NAME_LANGUAGES.indexOf(language))
   const names = namesText.split(',')
@@ -49,8 +61,7 @@ export function decodeCity({ lines, regions, countryNames }, lineOffset, languag
     countryCode,
     countryName: countryNames[countryCode][languageIndex],
     stateCode,
-    latitude: subtractOffset(latitudeText.slice(1), 90),
-    longitude: subtractOffset(longitudeText, 180),
+    ...decodeCityPosition({ lines }, lineOffset),
     timeZone,
   }
 }

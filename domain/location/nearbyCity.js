@@ -1,5 +1,5 @@
 import { normalizeLongitude, toRadians } from '../../utils/angles.js'
-import { decodeCity, findLineOffsets, getLatitudeMarker } from './cityFormat.js'
+import { decodeCity, decodeCityPosition, findLineOffsets, getLatitudeMarker } from './cityFormat.js'
 
 const KM_PER_DEGREE = 111.2
 const NEARBY_DISTANCE_KM = 30
@@ -22,8 +22,11 @@ export function findNearbyCity(catalog, location, language) {
   )
   const cities = [...latitudeMarkers]
     .flatMap((marker) => findLineOffsets(catalog, marker))
+    .filter(
+      (lineOffset) =>
+        getDistanceKm(location, decodeCityPosition(catalog, lineOffset)) <= NEARBY_DISTANCE_KM
+    )
     .map((lineOffset) => decodeCity(catalog, lineOffset, language))
-    .filter((city) => getDistanceKm(location, city) <= NEARBY_DISTANCE_KM)
     .map((city) => ({ ...city, distanceKm: getDistanceKm(location, city) }))
     .sort((first, second) => first.distanceKm - second.distanceKm || first.id - second.id)
   if (cities.length === 0) return null

@@ -5,6 +5,7 @@ import earthImage from '../../assets/covers/home.jpg'
 import Backdrop from '../../components/Backdrop.js'
 import ChallengeCard from '../../components/ChallengeCard.js'
 import ContinueReadingCard from '../../components/ContinueReadingCard.js'
+import Deferred from '../../components/Deferred.js'
 import FadeIn from '../../components/FadeIn.js'
 import IconButton from '../../components/IconButton.js'
 import NightModeButton from '../../components/NightModeButton.js'
@@ -28,7 +29,9 @@ export default function HomeScreen({ navigation }) {
     <DailyImageCard key="image" />,
     <ChallengeCard key="challenge" />,
     <LiveStrip key="live" />,
-    <TonightCard key="tonight" />,
+    <Deferred key="tonight" skeletonHeight="h-[78px]">
+      <TonightCard />
+    </Deferred>,
     <ContinueReadingCard key="reading" />,
   ]
   return (

@@ -48,7 +48,7 @@ function Course({ category }) {
     <FlatList
       {...SCROLL_PROPS}
       data={LEVELS}
-      initialNumToRender={2}
+      initialNumToRender={1}
       ListHeaderComponent={<CourseSummary category={category} />}
       renderItem={({ item: level }) => (
         <Section title={t(`common:levels.${level}`)}>

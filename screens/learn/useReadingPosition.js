@@ -21,19 +21,19 @@ export function useReadingPosition(articleId) {
   const savedState = getArticleState(articleId)
 
   // Leaving the screen or the app saves at once.
-  useEffect(() => () => pendingSaveRef.current?.save(), [isVisible])
+  useEffect(() => () => pendingSaveRef.current?.savePercent(), [isVisible])
 
   function updatePercent(percent) {
     scrollPercent.set(percent)
     if (percent >= READ_SCROLL_PERCENT && !savedState.readAt) markRead(articleId)
 
-    function save() {
+    function savePercent() {
       clearTimeout(pendingSaveRef.current.timer)
       pendingSaveRef.current = null
       saveScrollPercent(articleId, percent)
     }
     clearTimeout(pendingSaveRef.current?.timer)
-    pendingSaveRef.current = { save, timer: setTimeout(save, SAVE_DELAY_MS) }
+    pendingSaveRef.current = { savePercent, timer: setTimeout(savePercent, SAVE_DELAY_MS) }
   }
 
   function updateSizes(changes) {

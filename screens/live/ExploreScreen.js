@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { useWindowDimensions } from 'react-native'
 
+import Deferred from '../../components/Deferred.js'
 import Notice from '../../components/Notice.js'
 import Screen from '../../components/Screen.js'
 import Section from '../../components/Section.js'
@@ -30,7 +31,9 @@ export default function ExploreScreen() {
         {feeds.some((feed) => feed.isOffline) && (
           <Notice icon="cloud-offline" message={t('live:feed.offlineHub')} />
         )}
-        <IssTile />
+        <Deferred skeletonHeight="h-[132px]">
+          <IssTile />
+        </Deferred>
         <TileGrid items={TILES} columnCount={columnCount} renderItem={(Tile) => <Tile />} />
       </Section>
     </Screen>

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 
 import Chip from '../../components/Chip.js'
+import Deferred from '../../components/Deferred.js'
 import LiveDot from '../../components/LiveDot.js'
 import StateMessage from '../../components/StateMessage.js'
 import { useIssOrbit } from '../../state/iss.js'
@@ -29,7 +30,9 @@ export default function IssScreen() {
     return (
       <>
         <IssPosition orbit={orbit} />
-        <IssPasses />
+        <Deferred skeletonHeight="h-52">
+          <IssPasses />
+        </Deferred>
       </>
     )
   }

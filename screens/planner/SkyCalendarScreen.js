@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react'
+import { useDeferredValue, useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
@@ -105,9 +105,11 @@ export default function SkyCalendarScreen({ navigation }) {
   const night = useSelectedNight()
   const { timeZone, conditions } = night
   const [monthDate, setMonthDate] = useState(night.nightDate)
+  // The eclipse search is slow, so the grid appears first and its events follow.
+  const eventsMonthDate = useDeferredValue(monthDate, null)
   const events = useMemo(
-    () => listMonthEvents(monthDate, timeZone, conditions?.location),
-    [monthDate, timeZone, conditions]
+    () => (eventsMonthDate ? listMonthEvents(eventsMonthDate, timeZone, conditions?.location) : []),
+    [eventsMonthDate, timeZone, conditions]
   )
   const selectDate = (date) => navigation.popTo('Tonight', { ...night.params, date })
 
@@ -129,14 +131,16 @@ export default function SkyCalendarScreen({ navigation }) {
           )}
         />
       </Card>
-      <Section title={t('planner:calendar.events')}>
-        <TimeZoneNote timeZone={timeZone} timeMs={events[0].timeMs} />
-        <RowGroup>
-          {events.map((event) => (
-            <EventRow key={event.timeMs} event={event} night={night} onSelect={selectDate} />
-          ))}
-        </RowGroup>
-      </Section>
+      {events.length > 0 && (
+        <Section title={t('planner:calendar.events')}>
+          <TimeZoneNote timeZone={timeZone} timeMs={events[0].timeMs} />
+          <RowGroup>
+            {events.map((event) => (
+              <EventRow key={event.timeMs} event={event} night={night} onSelect={selectDate} />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
     </Screen>
   )
 }

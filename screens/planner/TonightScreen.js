@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { useWindowDimensions } from 'react-native'
 
 import Button from '../../components/Button.js'
+import Deferred from '../../components/Deferred.js'
 import IconButton from '../../components/IconButton.js'
 import LocationPrompt from '../../components/location/LocationPrompt.js'
 import NightModeButton from '../../components/NightModeButton.js'
@@ -101,7 +102,9 @@ export default function TonightScreen({ navigation }) {
           />
           {returnButton}
           <NightSummary conditions={conditions} />
-          <NightDetails night={night} />
+          <Deferred skeletonHeight="h-52">
+            <NightDetails night={night} />
+          </Deferred>
         </>
       ) : (
         <>

@@ -23,7 +23,7 @@ export default function ProgressScreen() {
       <FlatList
         {...SCROLL_PROPS}
         data={SECTIONS}
-        initialNumToRender={3}
+        initialNumToRender={2}
         renderItem={({ item: Section }) => <Section />}
       />
     </Screen>

@@ -47,6 +47,7 @@ export default function CategoryPicker({ value, onChange }) {
       aria-label={t('quiz:chooseCategory')}
       showsHorizontalScrollIndicator={false}
       data={CATEGORIES}
+      initialNumToRender={4}
       extraData={value}
       renderItem={renderCategory}
       style={{ marginHorizontal: -SCREEN_MARGIN }}

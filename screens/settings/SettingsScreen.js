@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next'
 
+import Deferred from '../../components/Deferred.js'
 import Screen from '../../components/Screen.js'
 import Section from '../../components/Section.js'
 import SegmentedControl from '../../components/SegmentedControl.js'
@@ -45,10 +46,12 @@ export default function SettingsScreen() {
           onChange={(value) => updateSettings({ nightMode: value, nightModeOverride: null })}
         />
       </Section>
-      <LocationSection />
-      <ReminderSection />
-      <DataSection />
-      <AboutSection />
+      <Deferred skeletonHeight="h-40">
+        <LocationSection />
+        <ReminderSection />
+        <DataSection />
+        <AboutSection />
+      </Deferred>
     </Screen>
   )
 }

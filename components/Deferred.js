@@ -1,0 +1,12 @@
+import { useDeferredValue } from 'react'
+
+import Skeleton from './Skeleton.js'
+
+/**
+ * Renders costly children just after the screen's first frame, so that navigation starts at once.
+ * `skeletonHeight` is a height class such as `h-40`.
+ */
+export default function Deferred({ skeletonHeight, children }) {
+  const isReady = useDeferredValue(true, false)
+  return isReady ? children : <Skeleton className={`rounded-card ${skeletonHeight}`} />
+}
