@@ -12,7 +12,7 @@ const STOREFRONTS = {
 }
 
 function createFakeStore(options) {
-  async function connect() {
+  async function connectToStore() {
     const { isOnline, storeMode } = options.get()
     if (!isOnline || storeMode === 'unavailable') throw new Error('The fake store is unavailable')
     if (storeMode === 'slow') {
@@ -21,10 +21,10 @@ function createFakeStore(options) {
   }
 
   return {
-    syncPurchases: connect,
+    syncPurchases: connectToStore,
 
     async getProducts(productIds) {
-      await connect()
+      await connectToStore()
       const { currency } = options.get()
       const { locale, ...prices } = STOREFRONTS[currency]
       const priceFormat = new Intl.NumberFormat(locale, { style: 'currency', currency })
@@ -36,13 +36,13 @@ function createFakeStore(options) {
     },
 
     async getPurchases() {
-      await connect()
+      await connectToStore()
       const productId = options.get().ownedProductId
       return productId ? [{ productId, isPending: false }] : []
     },
 
     async purchase(productId) {
-      await connect()
+      await connectToStore()
       const { purchaseOutcome } = options.get()
       if (purchaseOutcome === 'failed') throw new Error(`Payment for ${productId} was declined`)
       // The payment sheet stays open.

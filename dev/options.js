@@ -1,7 +1,7 @@
 export const OPTIONS_STORAGE_KEY = 'dev/options'
 
 /** What the dev panel controls. The screenshot script writes the same key. */
-export const DEFAULT_OPTIONS = {
+const DEFAULT_OPTIONS = {
   clockOffsetMs: 0,
   isOnline: true,
   serverMode: 'ok',

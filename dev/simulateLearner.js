@@ -1,10 +1,17 @@
 import { ARTICLES, listQuestions } from '../content/catalogue.js'
 import { hasAccess } from '../domain/access.js'
+import { CATEGORIES, LEVELS } from '../domain/learn/taxonomy.js'
 import { recordQuiz } from '../domain/progress/recordQuiz.js'
 import { selectQuestions, shuffleItems } from '../domain/quiz/selection.js'
 import { progressRecord } from '../state/records/progressRecord.js'
 import { DAY_MS } from '../utils/time.js'
 import { getLocalDate } from '../utils/timeZone.js'
+
+export function listAllQuestions(language) {
+  return CATEGORIES.flatMap((category) =>
+    LEVELS.flatMap((level) => listQuestions({ category, level }, language))
+  )
+}
 
 /** A finished run of the quiz of `article`, with its first `wrongCount` answers wrong. */
 export function buildQuizRun({ id, article, lastSeen = {}, timeMs, wrongCount = 0 }) {

@@ -1,6 +1,6 @@
-export const MONTHLY_PRODUCT_ID = 'pro_monthly'
+const MONTHLY_PRODUCT_ID = 'pro_monthly'
 export const YEARLY_PRODUCT_ID = 'pro_yearly'
-export const LIFETIME_PRODUCT_ID = 'pro_lifetime'
+const LIFETIME_PRODUCT_ID = 'pro_lifetime'
 
 /** In the order of the Paywall. */
 export const PRODUCT_IDS = [YEARLY_PRODUCT_ID, MONTHLY_PRODUCT_ID, LIFETIME_PRODUCT_ID]

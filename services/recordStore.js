@@ -21,7 +21,7 @@ export async function openRecordStore(storage) {
   let status = { problems: [], hasUnsavedChanges: false }
   let queue = Promise.resolve()
 
-  function enqueue(task) {
+  function enqueueTask(task) {
     const result = queue.then(task)
     queue = result.catch(() => {})
     return result
@@ -38,7 +38,7 @@ export async function openRecordStore(storage) {
 
   // Queued, because a record is first read while React renders.
   function reportProblem(record, cause) {
-    enqueue(() => updateStatus({ problems: [...status.problems, { key: record.key, cause }] }))
+    enqueueTask(() => updateStatus({ problems: [...status.problems, { key: record.key, cause }] }))
   }
 
   function listCopyKeys() {
@@ -92,7 +92,7 @@ export async function openRecordStore(storage) {
 
   /** Resolves to whether everything is saved. What fails stays in memory for the next call. */
   function saveChanges() {
-    return enqueue(async () => {
+    return enqueueTask(async () => {
       let hasUnsavedChanges = false
       const recordFailure = () => (hasUnsavedChanges = true)
       await disk.applyJournal().catch(recordFailure)
@@ -105,6 +105,8 @@ export async function openRecordStore(storage) {
   return {
     saveChanges,
     getData: (record) => getEntry(record).data,
+    /** Whether the device failed to read `record`, whose data is then only the default. */
+    isInaccessible: (record) => failedKeys.has(getStorageKey(record)),
     /** `{ problems: [{ key, cause }], hasUnsavedChanges }` */
     getStatus: () => status,
     dismissProblems: () => updateStatus({ problems: [] }),
@@ -128,7 +130,7 @@ export async function openRecordStore(storage) {
     /** Replaces every `{ record, data }`, even across a crash, or rejects and replaces none. */
     async replaceRecords(replacements) {
       const entries = replacements.map(({ record }) => getEntry(record))
-      await enqueue(async () => {
+      await enqueueTask(async () => {
         for (const entry of entries) await saveCopy(entry)
         await disk.commit(
           replacements.map(({ record, data }) => [
@@ -146,7 +148,7 @@ export async function openRecordStore(storage) {
     },
 
     removeUnreadableCopies() {
-      return enqueue(async () => {
+      return enqueueTask(async () => {
         for (const key of listCopyKeys()) {
           await disk.remove(key)
           textsByKey.delete(key)

@@ -69,7 +69,7 @@ export function createReminders() {
 
   // Each change takes several native calls, which must not interleave with those of the next.
   let queue = Promise.resolve()
-  function enqueue(task) {
+  function enqueueTask(task) {
     const result = queue.then(task)
     queue = result.catch(() => {})
     return result
@@ -87,19 +87,19 @@ export function createReminders() {
     },
 
     /** Creates or renames the Android channels, `{ daily, alerts }`. */
-    setChannelNames: (names) => enqueue(() => createChannels(names)),
+    setChannelNames: (names) => enqueueTask(() => createChannels(names)),
 
     /** Replaces the daily reminder. `time` is `HH:mm`. */
     schedule: (time, content) =>
-      enqueue(async () => {
+      enqueueTask(async () => {
         await cancelDailyReminder()
         await scheduleDailyReminder(time, content)
       }),
 
-    cancel: () => enqueue(cancelDailyReminder),
+    cancel: () => enqueueTask(cancelDailyReminder),
 
     /** Replaces the one-time notifications due after `nowMs`. Each is a content with a `timeMs`. */
-    replaceAlerts: (alerts, nowMs) => enqueue(() => replaceScheduledAlerts(alerts, nowMs)),
+    replaceAlerts: (alerts, nowMs) => enqueueTask(() => replaceScheduledAlerts(alerts, nowMs)),
 
     /** Calls `listener(path)` for each tap, including the one that launched the app. */
     subscribeToTaps(listener) {

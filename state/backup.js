@@ -1,4 +1,4 @@
-import { assertBackupSize, getBackupFileName } from '../domain/backup/backupFile.js'
+import { assertBackupSize, BackupError, getBackupFileName } from '../domain/backup/backupFile.js'
 import { summarizeBackup } from '../domain/backup/summary.js'
 import { useClock } from './clock.js'
 import { alertsRecord } from './records/alertsRecord.js'
@@ -21,11 +21,13 @@ export function useBackup() {
   return {
     getCurrentSummary: () => summarizeBackup(getCurrentData()),
 
-    exportBackup: () =>
-      backupFiles.shareFile(
-        getBackupFileName(today),
-        serializeBackup(getCurrentData(), getTimeMs())
-      ),
+    async exportBackup() {
+      const missingRecord = BACKUP_RECORDS.find(store.isInaccessible)
+      if (missingRecord)
+        throw new BackupError('exportUnreadable', `"${missingRecord.key}" was not read`)
+      const text = serializeBackup(getCurrentData(), getTimeMs())
+      await backupFiles.shareFile(getBackupFileName(today), text)
+    },
 
     /** Resolves to the result of `parseBackup`, or to null when the user cancels. */
     async pickBackup() {

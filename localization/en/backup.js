@@ -45,5 +45,7 @@ export default {
       'We couldn’t save the backup, so nothing was changed. Free up some space and try again.',
     exportFailed: 'We couldn’t create the backup. Free up some space and try again.',
     eraseFailed: 'We couldn’t erase your data. Free up some space and try again.',
+    exportUnreadable:
+      'This device couldn’t read some of your data, so the backup would be incomplete. Close and reopen the app, then try again.',
   },
 }

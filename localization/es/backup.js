@@ -47,5 +47,7 @@ export default {
       'No hemos podido guardar la copia, así que no se ha cambiado nada. Libera espacio e inténtalo de nuevo.',
     exportFailed: 'No hemos podido crear la copia. Libera espacio e inténtalo de nuevo.',
     eraseFailed: 'No hemos podido borrar tus datos. Libera espacio e inténtalo de nuevo.',
+    exportUnreadable:
+      'El dispositivo no ha podido leer parte de tus datos, así que la copia quedaría incompleta. Cierra y abre la app y vuelve a intentarlo.',
   },
 }

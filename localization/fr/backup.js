@@ -47,5 +47,7 @@ export default {
       'Impossible d’enregistrer la sauvegarde ; rien n’a été modifié. Libérez de l’espace et réessayez.',
     exportFailed: 'Impossible de créer la sauvegarde. Libérez de l’espace et réessayez.',
     eraseFailed: 'Impossible d’effacer vos données. Libérez de l’espace et réessayez.',
+    exportUnreadable:
+      'L’appareil n’a pas pu lire certaines de vos données : la sauvegarde serait incomplète. Fermez puis rouvrez l’app et réessayez.',
   },
 }

@@ -46,5 +46,7 @@ export default {
       'Impossibile salvare il backup, quindi non è cambiato nulla. Libera spazio e riprova.',
     exportFailed: 'Impossibile creare il backup. Libera spazio e riprova.',
     eraseFailed: 'Impossibile cancellare i tuoi dati. Libera spazio e riprova.',
+    exportUnreadable:
+      'Il dispositivo non è riuscito a leggere alcuni dati, quindi il backup sarebbe incompleto. Chiudi e riapri l’app, poi riprova.',
   },
 }

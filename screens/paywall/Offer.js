@@ -50,7 +50,7 @@ export default function Offer() {
       label={t('paywall:restore.action')}
       isBusy={restoration.isRestoring}
       disabled={status === 'purchasing'}
-      onPress={restoration.restore}
+      onPress={restoration.restorePurchases}
     />
   )
   const footer = (

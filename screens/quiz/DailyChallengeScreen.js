@@ -52,9 +52,10 @@ function useChallenge() {
   const [challenge] = useState(() => {
     const attempt = findChallengeAttempt(progress, today)
     // A backup from another version of the app may name a question that this one lacks.
-    const canResume = progress.challenge?.questionIds.every((id) => findQuestion(id, language))
-    if (canResume) return progress.challenge
-    if (attempt) return { ...attempt, date: today }
+    const hasKnownQuestions = (saved) =>
+      saved?.questionIds.every((id) => findQuestion(id, language))
+    if (hasKnownQuestions(progress.challenge)) return progress.challenge
+    if (hasKnownQuestions(attempt)) return { ...attempt, date: today }
     return createChallenge({
       localDate: today,
       timeMs: getTimeMs(),

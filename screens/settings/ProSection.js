@@ -21,7 +21,7 @@ export default function ProSection() {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const { isPro, entitlement } = useEntitlement()
-  const { restore, isRestoring, notice } = useRestore()
+  const { restorePurchases, isRestoring, notice } = useRestore()
   return (
     <>
       <Card isPadded={false} onPress={() => navigation.navigate('Paywall')}>
@@ -47,7 +47,7 @@ export default function ProSection() {
           icon="refresh-outline"
           title={isRestoring ? t('paywall:restore.busy') : t('paywall:restore.action')}
           disabled={isRestoring}
-          onPress={restore}
+          onPress={restorePurchases}
         />
       </RowGroup>
       {notice && <Notice {...notice} />}

@@ -1,14 +1,13 @@
-import { listQuestions } from '../../content/catalogue.js'
-import { CATEGORIES, LEVELS } from '../../domain/learn/taxonomy.js'
+import { listAllQuestions } from '../../dev/simulateLearner.js'
 
 const DOUBLE_TAP_CLEARANCE_MS = 400
 
 /** Answers the question on screen and leaves its feedback open. */
 export async function answerQuestion({ page, language, press }, isCorrect) {
   const prompt = await page.getByTestId('prompt').textContent()
-  const { options, correctIndex } = CATEGORIES.flatMap((category) =>
-    LEVELS.flatMap((level) => listQuestions({ category, level }, language))
-  ).find((question) => question.prompt === prompt)
+  const { options, correctIndex } = listAllQuestions(language).find(
+    (question) => question.prompt === prompt
+  )
   await page.waitForTimeout(DOUBLE_TAP_CLEARANCE_MS)
   await press(options[isCorrect ? correctIndex : (correctIndex + 1) % 4])
 }

@@ -16,7 +16,10 @@ function getInsets({ width, height }) {
 
 function createEntries(scene, { clock, language, theme, fakeServerPort }) {
   const { scenario = 'firstMonth', isPro = false } = scene
-  const records = [...SCENARIOS[scenario](clock), ...(scene.getRecords?.(clock) ?? [])]
+  const records = [
+    ...SCENARIOS[scenario](clock),
+    ...(scene.getRecords?.({ ...clock, language }) ?? []),
+  ]
   const settings = {
     ...records.findLast(({ record }) => record === settingsRecord)?.data,
     ...scene.settings,

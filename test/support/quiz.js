@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native'
 
-import { listQuestions } from '../../content/catalogue.js'
-import { CATEGORIES, LEVELS } from '../../domain/learn/taxonomy.js'
+import { listAllQuestions } from '../../dev/simulateLearner.js'
 import { advanceClock, press } from './renderApp.js'
 
 const DOUBLE_TAP_CLEARANCE_MS = 400
@@ -9,9 +8,7 @@ const DOUBLE_TAP_CLEARANCE_MS = 400
 /** The English question that is on screen. */
 export function getCurrentQuestion() {
   const prompt = screen.getByTestId('prompt').props.children
-  return CATEGORIES.flatMap((category) =>
-    LEVELS.flatMap((level) => listQuestions({ category, level }, 'en'))
-  ).find((question) => question.prompt === prompt)
+  return listAllQuestions('en').find((question) => question.prompt === prompt)
 }
 
 /** Answers the question on screen, leaves its feedback open, and returns the question. */

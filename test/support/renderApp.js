@@ -51,14 +51,14 @@ export async function openTab(name) {
   await advanceClock()
 }
 
-async function launchApp(services, path) {
+async function launchApp(services, path, wrapper) {
   AppState.currentState = 'active'
   AppState.addEventListener.mockImplementation((_, listener) => {
     appStateListeners.add(listener)
     return { remove: () => appStateListeners.delete(listener) }
   })
   Linking.getInitialURL.mockResolvedValue(path ? LINK_PREFIX + path : null)
-  render(<App services={services} />)
+  render(<App services={services} />, { wrapper })
   // Loading the store, resolving the initial link and the screen's own requests each take a step.
   for (let step = 0; step < 3; step++) await advanceClock()
 }
@@ -75,6 +75,7 @@ export async function renderApp({
   isPro = false,
   settings,
   records = [],
+  wrapper,
   services: serviceOverrides,
   ...optionValues
 } = {}) {
@@ -94,7 +95,7 @@ export async function renderApp({
     ])
   )
   const services = { ...createFakeServices(options, storage), ...serviceOverrides }
-  await launchApp(services, path)
+  await launchApp(services, path, wrapper)
 
   return {
     services,

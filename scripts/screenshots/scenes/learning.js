@@ -1,5 +1,6 @@
 import { ARTICLES, getArticleTitle } from '../../../content/catalogue.js'
 import { buildRecord } from '../../../dev/scenarios.js'
+import { listAllQuestions } from '../../../dev/simulateLearner.js'
 import { progressRecord } from '../../../state/records/progressRecord.js'
 import { answerQuestion, answerQuestions } from '../answerQuestions.js'
 
@@ -17,10 +18,33 @@ async function openLongestTitle({ page, language }) {
   await page.getByTestId('article-scroll').waitFor()
 }
 
+// Review shows one chosen question.
+function scheduleLongestQuestion({ language }) {
+  const getLength = ({ prompt, options }) => prompt.length + options.join('').length
+  const [{ id }] = listAllQuestions(language).sort(
+    (first, second) => getLength(second) - getLength(first)
+  )
+  return [buildRecord(progressRecord, { reviews: { [id]: { stage: 0, dueDate: '2027-01-01' } } })]
+}
+
+const LONGEST_QUESTION = { path: 'review', isPro: true, getRecords: scheduleLongestQuestion }
+
 export default [
   { name: 'home', path: '' },
   { name: 'home-first-run', path: '', scenario: 'fresh' },
   { name: 'home-first-run-offline', path: '', scenario: 'fresh', options: { isOnline: false } },
+  {
+    name: 'recovery',
+    path: '',
+    async run({ page, load }) {
+      await page.addInitScript(() => {
+        Storage.prototype.key = () => {
+          throw new Error('Simulated read failure')
+        }
+      })
+      await load()
+    },
+  },
   { name: 'storage-damaged', path: '', scenario: 'damaged' },
   {
     name: 'storage-save-failed',
@@ -75,6 +99,13 @@ export default [
       await answerQuestion(driver, false)
     },
   },
+  { name: 'quiz-longest-question', ...LONGEST_QUESTION },
+  {
+    name: 'quiz-longest-feedback',
+    ...LONGEST_QUESTION,
+    run: (driver) => answerQuestion(driver, false),
+  },
+  { name: 'quiz-locked', path: 'quiz/galaxies/expert' },
   { name: 'quiz-leave', path: QUIZ_PATH, run: ({ press, t }) => press(t('common:close')) },
   {
     name: 'quiz-result-rank-up',

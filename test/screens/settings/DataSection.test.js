@@ -30,6 +30,17 @@ test('an export has a dated name and holds no entitlement', async () => {
   expect(text).not.toMatch(/isPro|pro_yearly/)
 })
 
+test('an export is refused while the device cannot read a record', async () => {
+  const app = await renderSettings()
+  jest.spyOn(app.services.storage, 'getItem').mockRejectedValue(new Error('Simulated read failure'))
+  await app.restartApp('settings')
+  await press('Continue')
+
+  await press('Export a backup')
+
+  expect(screen.getByText(/the backup would be incomplete/)).toBeOnTheScreen()
+})
+
 test('an import shows a summary and changes nothing when cancelled', async () => {
   const app = await renderSettings()
 

@@ -3,7 +3,6 @@ import { screen } from '@testing-library/react-native'
 import { press, renderApp } from '../../support/renderApp.js'
 
 // With a cold cache, Babel transforms three during the test.
-jest.setTimeout(180_000)
 
 const mockOnThreeEvaluated = jest.fn()
 
