@@ -24,12 +24,17 @@ export function readCoordinateInput({ text, sign }, axis) {
     : { degrees: sign * degrees, sign }
 }
 
-/** `{ latitude, longitude }`, or `null` when either input has an error. */
+/**
+ * `{ latitude, longitude }`, or `null` when either input has an error. One input may hold a pair
+ * if the other is empty.
+ */
 export function readCoordinateInputs(inputs) {
   const { degrees: latitude } = readCoordinateInput(inputs.latitude, 'latitude')
   const { degrees: longitude } = readCoordinateInput(inputs.longitude, 'longitude')
   if (latitude !== undefined && longitude !== undefined) return { latitude, longitude }
-  return parseCoordinatePair(inputs.latitude.text) ?? parseCoordinatePair(inputs.longitude.text)
+  if (inputs.longitude.text.trim() === '') return parseCoordinatePair(inputs.latitude.text)
+  if (inputs.latitude.text.trim() === '') return parseCoordinatePair(inputs.longitude.text)
+  return null
 }
 
 function isSingleKeystroke(previousText, text) {

@@ -44,3 +44,22 @@ test('a pair typed one character at a time is read whole', () => {
 test('readCoordinateInputs returns null when one input is empty', () => {
   expect(readCoordinateInputs(setInputText(EMPTY_INPUTS, 'latitude', '41,9'))).toBeNull()
 })
+
+test.each([
+  ['48.85', '2,35,'],
+  ['41, 9', '12,5'],
+])(
+  'readCoordinateInputs returns null for latitude "%s" and longitude "%s"',
+  (latitude, longitude) => {
+    const inputs = {
+      latitude: { text: latitude, sign: 1 },
+      longitude: { text: longitude, sign: 1 },
+    }
+    expect(readCoordinateInputs(inputs)).toBeNull()
+  }
+)
+
+test('readCoordinateInputs reads a pair in longitude when latitude has only whitespace', () => {
+  const inputs = { latitude: { text: ' ', sign: 1 }, longitude: { text: '41.9, 12.5', sign: 1 } }
+  expect(readCoordinateInputs(inputs)).toEqual({ latitude: 41.9, longitude: 12.5 })
+})
