@@ -2,13 +2,23 @@
 import { getMoonPosition } from 'suncalc'
 import { toDegrees } from '../../utils/angles.js'
 import { addDays } from '../../utils/calendar.js'
+import { HOUR_MS } from '../../utils/time.js'
 import { getLocalDate, getLocalTime, getZonedTimeMs } from '../../utils/timeZone.js'
 import { getSunAltitude, isSunUp, SUN_ALTITUDE_LIMITS } from './darkness.js'
-import { findIntervalsBelow, invertIntervals, sampleCurve } from './intervals.js'
+import {
+  containsTime,
+  findIntervalsBelow,
+  findLongestInterval,
+  getMidpointMs,
+  invertIntervals,
+  sampleCurve,
+} from './intervals.js'
 
 const NOON = '12:00'
 // Under the midnight Sun there is no sunrise to end the night.
 const EARLIEST_MORNING = '04:00'
+// Near the polar night the Sun can set before noon or rise after it, outside the night's bounds.
+const SUN_SEARCH_MARGIN_MS = 12 * HOUR_MS
 const MOON_RADIUS_KM = 1737.4
 // Rise and set tables assume 34′ of refraction; suncalc applies 29′.
 const RESIDUAL_REFRACTION_DEGREES = 5 / 60
@@ -47,19 +57,51 @@ function findFirstEndMs(intervals, bounds) {
   return intervals.find(({ endMs }) => endMs < bounds.endMs)?.endMs ?? null
 }
 
+function sampleSunCurve(location, bounds) {
+  return sampleCurve((timeMs) => getSunAltitude(timeMs, location), bounds)
+}
+
+/**
+ * The times at which the Sun crosses `altitude` at each end of the longest of `intervals`.
+ * An end that `bounds` truncates is searched for up to SUN_SEARCH_MARGIN_MS outside them.
+ */
+function findSunCrossings(intervals, altitude, location, bounds) {
+  const interval = findLongestInterval(intervals)
+  if (!interval) return { startMs: null, endMs: null }
+  if (interval.startMs > bounds.startMs && interval.endMs < bounds.endMs) return interval
+
+  const searchBounds = {
+    startMs: bounds.startMs - SUN_SEARCH_MARGIN_MS,
+    endMs: bounds.endMs + SUN_SEARCH_MARGIN_MS,
+  }
+  const midpointMs = getMidpointMs(interval)
+  const extendedIntervals = findIntervalsBelow(
+    sampleSunCurve(location, searchBounds),
+    altitude
+  ).filter((candidate) => containsTime([candidate], midpointMs))
+  return {
+    startMs: findFirstStartMs(extendedIntervals, searchBounds),
+    endMs: findFirstEndMs(extendedIntervals, searchBounds),
+  }
+}
+
 /**
  * The Sun and Moon events of the night that begins on `localDate`; an absent event is `null`.
+ * Sunrise follows sunset and dawn follows dusk, even if that puts one of them outside `bounds`.
  * `sunBelow` holds, for each key of SUN_ALTITUDE_LIMITS, the intervals with the Sun below it.
  */
 export function getNightEvents(localDate, location) {
   const bounds = getNightBounds(localDate, location.timeZone)
 
-  const sunCurve = sampleCurve((timeMs) => getSunAltitude(timeMs, location), bounds)
+  const sunCurve = sampleSunCurve(location, bounds)
   const sunBelow = Object.fromEntries(
     Object.entries(SUN_ALTITUDE_LIMITS).map(([limitName, altitude]) => [
       limitName,
       findIntervalsBelow(sunCurve, altitude),
     ])
+  )
+  const [horizonCrossings, astronomicalCrossings] = ['horizon', 'astronomical'].map((limitName) =>
+    findSunCrossings(sunBelow[limitName], SUN_ALTITUDE_LIMITS[limitName], location, bounds)
   )
 
   const moonCurve = sampleCurve((timeMs) => getMoonUpperLimbAltitude(timeMs, location), bounds)
@@ -73,10 +115,10 @@ export function getNightEvents(localDate, location) {
     sunBelow,
     moonUpIntervals,
     moonDownIntervals,
-    sunsetMs: findFirstStartMs(sunBelow.horizon, bounds),
-    duskMs: findFirstStartMs(sunBelow.astronomical, bounds),
-    dawnMs: findFirstEndMs(sunBelow.astronomical, bounds),
-    sunriseMs: findFirstEndMs(sunBelow.horizon, bounds),
+    sunsetMs: horizonCrossings.startMs,
+    duskMs: astronomicalCrossings.startMs,
+    dawnMs: astronomicalCrossings.endMs,
+    sunriseMs: horizonCrossings.endMs,
     moonriseMs: findFirstStartMs(moonUpIntervals, bounds),
     moonsetMs: findFirstEndMs(moonUpIntervals, bounds),
   }

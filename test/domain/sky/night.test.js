@@ -6,6 +6,10 @@ import { getLocalDate } from '../../../utils/timeZone.js'
 import { KIRITIMATI, LONDON, PARIS, ROME, SYDNEY, TROMSO } from './sites.js'
 
 const TOLERANCE_MS = MINUTE_MS
+const MURMANSK = { latitude: 68.97, longitude: 33.08, timeZone: 'Europe/Moscow' }
+const VARDO = { latitude: 70.37, longitude: 31.11, timeZone: 'Europe/Oslo' }
+const NOME = { latitude: 64.5, longitude: -165.41, timeZone: 'America/Nome' }
+const KOTZEBUE = { latitude: 66.9, longitude: -162.6, timeZone: 'America/Nome' }
 
 function searchExpectedEvents({ bounds, location }) {
   const observer = new Observer(location.latitude, location.longitude, 0)
@@ -65,6 +69,23 @@ describe('getNightEvents', () => {
 
   test.each(['2027-06-21', '2027-12-21'])('returns no sunset in Tromsø on %s', (localDate) => {
     expect(getNightEvents(localDate, TROMSO)).toMatchObject({ sunsetMs: null, sunriseMs: null })
+  })
+
+  test.each([
+    ['Murmansk, where the Sun rises after noon', '2027-01-12', '2027-01-13', MURMANSK],
+    ['Nome, where the Sun rises after noon', '2027-12-21', '2027-12-22', NOME],
+    ['Kotzebue, where the Sun rises after noon', '2027-12-21', '2027-12-22', KOTZEBUE],
+    ['Vardø, where the Sun sets before noon', '2027-11-20', '2027-11-21', VARDO],
+  ])('pairs the sunset with the next sunrise in %s', (_, localDate, nextDate, location) => {
+    const { sunsetMs, sunriseMs } = getNightEvents(localDate, location)
+    expect(getLocalDate(sunsetMs, location.timeZone)).toBe(localDate)
+    expect(getLocalDate(sunriseMs, location.timeZone)).toBe(nextDate)
+  })
+
+  test('pairs the dusk with the next dawn when the dawn is after noon', () => {
+    const { duskMs, dawnMs } = getNightEvents('2027-12-21', { ...NOME, latitude: 84.3 })
+    expect(getLocalDate(duskMs, NOME.timeZone)).toBe('2027-12-21')
+    expect(getLocalDate(dawnMs, NOME.timeZone)).toBe('2027-12-22')
   })
 
   test('uses the civil date in a zone that is 24 hours ahead of its longitude', () => {
