@@ -9,6 +9,9 @@ export const LEAD_MINUTES = { issPass: 10, launch: 15, plan: 30 }
 // iOS keeps only 64 scheduled notifications, one of which is the daily reminder.
 export const MAX_SCHEDULED_ALERT_COUNT = 63
 
+// A launch that is absent from the feed is complete or postponed, and a postponed one can return.
+export const MAX_UNLISTED_LAUNCH_ALERT_COUNT = 50
+
 // A new orbit or a nearby location moves a pass by minutes; passes are about 90 minutes apart.
 const PASS_TOLERANCE_MS = 15 * MINUTE_MS
 
@@ -59,11 +62,17 @@ export function listAlertEvents(alerts, sources, nowMs) {
     .slice(0, MAX_SCHEDULED_ALERT_COUNT)
 }
 
-/** Drops the alerts that cannot be delivered again. A postponed launch keeps its alert. */
+/**
+ * Drops the alerts that cannot be delivered again, and the oldest alerts of unlisted launches above
+ * MAX_UNLISTED_LAUNCH_ALERT_COUNT. `alerts` is in insertion order.
+ */
 export function pruneAlerts(alerts, { plans, launches }, nowMs) {
+  const excessLaunchAlerts = alerts
+    .filter((alert) => alert.kind === 'launch' && launches && !findById(launches, alert))
+    .slice(0, -MAX_UNLISTED_LAUNCH_ALERT_COUNT)
   return alerts.filter((alert) => {
     if (alert.kind === 'issPass') return alert.timeMs > nowMs
-    if (alert.kind === 'launch') return !launches || findById(launches, alert)
+    if (alert.kind === 'launch') return !excessLaunchAlerts.includes(alert)
     return findById(plans, alert)
   })
 }

@@ -2,6 +2,7 @@ import {
   findAlertEvent,
   listAlertEvents,
   MAX_SCHEDULED_ALERT_COUNT,
+  MAX_UNLISTED_LAUNCH_ALERT_COUNT,
   pruneAlerts,
 } from '../../../domain/alerts/alerts.js'
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../utils/time.js'
@@ -75,8 +76,30 @@ test('listAlertEvents keeps the soonest alerts that iOS can schedule', () => {
   expect(events.map(({ alert }) => alert)).toEqual(alerts.slice(0, MAX_SCHEDULED_ALERT_COUNT))
 })
 
-test('pruneAlerts drops a past pass, a deleted plan and a launch that left the feed', () => {
-  const alerts = [{ kind: 'issPass', timeMs: NOW_MS - 1 }, PLAN_ALERT, LAUNCH_ALERT, PASS_ALERT]
+test('pruneAlerts drops a past pass and a deleted plan', () => {
+  const alerts = [{ kind: 'issPass', timeMs: NOW_MS - 1 }, PLAN_ALERT, PASS_ALERT]
 
   expect(pruneAlerts(alerts, { ...NO_SOURCES, launches: [] }, NOW_MS)).toEqual([PASS_ALERT])
+})
+
+test('pruneAlerts keeps the alert of a launch that left the feed', () => {
+  const sources = { ...NO_SOURCES, launches: [] }
+
+  expect(pruneAlerts([LAUNCH_ALERT], sources, NOW_MS)).toEqual([LAUNCH_ALERT])
+})
+
+test('pruneAlerts drops the oldest unlisted launch alert above the limit', () => {
+  const unlistedAlerts = Array.from(
+    { length: MAX_UNLISTED_LAUNCH_ALERT_COUNT + 1 },
+    (_, index) => ({
+      kind: 'launch',
+      id: `unlisted-${index}`,
+    })
+  )
+  const sources = { ...NO_SOURCES, launches: [buildLaunch()] }
+
+  expect(pruneAlerts([LAUNCH_ALERT, ...unlistedAlerts], sources, NOW_MS)).toEqual([
+    LAUNCH_ALERT,
+    ...unlistedAlerts.slice(1),
+  ])
 })
