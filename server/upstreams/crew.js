@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import { OTHER_CRAFT } from '../../contracts/feeds.js'
+import { UpstreamError } from '../errors.js'
 import { parseUpstreamList } from './validation.js'
 
 const ASTRONAUTS_PATH = '/2.3.0/astronauts/?format=json&in_space=true&is_human=true&limit=100'
@@ -44,6 +45,8 @@ export function mapCrew(astronautsBody, expeditionsBody) {
       .filter(({ type }) => type?.id !== NON_HUMAN_TYPE_ID)
       .map(({ id, name }) => [id, name])
   )
+  // The ISS is permanently crewed, so a count of 0 is an upstream fault.
+  if (nameByAstronautId.size === 0) throw new UpstreamError('The astronaut list has no humans')
   const crewNamesByCraft = new Map()
   for (const [id, name] of nameByAstronautId) {
     const craft = craftByAstronautId.get(id) ?? OTHER_CRAFT
@@ -56,7 +59,7 @@ export function mapCrew(astronautsBody, expeditionsBody) {
 }
 
 export async function fetchCrew(client, fetchedAt) {
-  // In sequence, so that a throttled first request does not spend a second one.
+  // Sequential, so that the expeditions request is not sent if the astronauts request is throttled.
   const astronautsBody = await client.fetchJson(ASTRONAUTS_PATH)
   const expeditionsBody = await client.fetchJson(EXPEDITIONS_PATH)
   return { ...mapCrew(astronautsBody, expeditionsBody), fetchedAt }

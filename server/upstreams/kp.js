@@ -1,13 +1,17 @@
+import { setTimeout as delay } from 'node:timers/promises'
 import { z } from 'zod'
 import { timestampSchema } from '../../contracts/common.js'
 import { flareSchema, KP_INTERVAL_MS, kpReadingSchema } from '../../contracts/feeds.js'
-import { DAY_MS } from '../../utils/time.js'
+import { DAY_MS, SECOND_MS } from '../../utils/time.js'
 import { UpstreamError } from '../errors.js'
 import { parseUpstreamList, sortByTime } from './validation.js'
 
 const OBSERVED_PATH = '/products/noaa-planetary-k-index.json'
 const FORECAST_PATH = '/products/noaa-planetary-k-index-forecast.json'
 const FLARES_PATH = '/json/goes/primary/xray-flares-7-day.json'
+
+// Measured from the arrival of the observations.
+const OPTIONAL_FILE_TIMEOUT_MS = SECOND_MS
 
 const SERIES_DURATION_MS = 3 * DAY_MS
 const SERIES_LENGTH = SERIES_DURATION_MS / KP_INTERVAL_MS
@@ -74,17 +78,21 @@ export function combineKp(observed, forecast, flares) {
   }
 }
 
-/** Only the observations are essential: a failed forecast or flare file keeps `previousData`. */
+/** Only the observations are required: a failed or late optional file keeps `previousData`. */
 export async function fetchKp(client, { fetchedAt, previousData, log }) {
   function logFailure(error) {
     log.warn({ cache: 'kp' }, error.message)
   }
 
-  const [observed, forecast, flares] = await Promise.all([
-    client.fetchJson(OBSERVED_PATH).then(mapObservedKp),
+  const optionalRequests = [
     client.fetchJson(FORECAST_PATH).then(mapForecastKp).catch(logFailure),
     client.fetchJson(FLARES_PATH).then(mapFlares).catch(logFailure),
-  ])
+  ]
+  const observed = mapObservedKp(await client.fetchJson(OBSERVED_PATH))
+  const timeout = delay(OPTIONAL_FILE_TIMEOUT_MS, undefined, { ref: false })
+  const [forecast, flares] = await Promise.all(
+    optionalRequests.map((request) => Promise.race([request, timeout]))
+  )
   return {
     ...combineKp(
       observed,

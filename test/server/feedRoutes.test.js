@@ -78,6 +78,20 @@ test('/kp has a null flaresFetchedAt when the flare file has never loaded', asyn
   expect((await get('/kp')).body).toMatchObject({ flares: [], flaresFetchedAt: null })
 })
 
+test.each(['forecastKp', 'flares'])('/kp responds while the %s request hangs', async (fileName) => {
+  const { get, upstream } = await startTestServer()
+  upstream.setResponder(() => {}, UPSTREAM_PATHS[fileName])
+  expect(await get('/kp')).toMatchObject({ status: 200, body: { current: { kp: 0 } } })
+})
+
+test('/crew keeps the previous crew when the astronaut list is empty', async () => {
+  const { get, upstream, advanceClock } = await startTestServer()
+  await get('/crew')
+  upstream.setResponder((response) => response.end('{"results":[]}'), UPSTREAM_PATHS.astronauts)
+  advanceClock(HOUR_MS)
+  expect((await get('/crew')).body).toMatchObject({ count: 1, fetchedAt: START_TIME })
+})
+
 test('/kp keeps the previous flares when the flare file fails', async () => {
   const { get, upstream, advanceClock } = await startTestServer()
   await get('/kp')
