@@ -9,7 +9,7 @@ export const ASTEROID_DAY_COUNT = 7
 /** The `craft` of people who belong to no space station expedition. */
 export const OTHER_CRAFT = 'Other'
 
-export const tleSchema = z.object({
+const tleSchema = z.object({
   line1: z.string().length(69),
   line2: z.string().length(69),
   fetchedAt: timestampSchema,
@@ -47,7 +47,7 @@ export const flareSchema = z.object({
     .nullable(),
 })
 
-export const kpSchema = z.object({
+const kpSchema = z.object({
   current: kpReadingSchema,
   series: z
     .array(kpReadingSchema.extend({ isForecast: z.boolean() }))
@@ -69,7 +69,7 @@ export const asteroidSchema = z.object({
   date: timestampSchema,
 })
 
-export const crewSchema = z.object({
+const crewSchema = z.object({
   count: z.int().nonnegative(),
   byCraft: z.array(
     z.object({

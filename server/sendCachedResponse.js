@@ -52,7 +52,9 @@ function sendEntry(request, reply, { response, error, reloadTimeMs }, timeMs) {
 
 /** Returns a promise only on a cache miss. */
 export function sendCachedResponse(request, reply, { cache, key, timeoutMs, getTimeMs }) {
-  const send = (entry) => sendEntry(request, reply, entry, getTimeMs())
+  const sendResponse = (entry) => sendEntry(request, reply, entry, getTimeMs())
   const currentEntry = cache.getCurrentEntry(key)
-  return currentEntry ? send(currentEntry) : waitForEntry(cache, key, timeoutMs).then(send)
+  return currentEntry
+    ? sendResponse(currentEntry)
+    : waitForEntry(cache, key, timeoutMs).then(sendResponse)
 }

@@ -4,7 +4,7 @@ import { convertToEarthFixed, createLocalFrame, getDotProduct } from './earthFra
 import { propagateOrbit } from './sgp4.js'
 import { getSunDirection, isSunlit } from './sunlight.js'
 
-export const MINIMUM_PASS_ALTITUDE = 10
+const MINIMUM_PASS_ALTITUDE = 10
 const MAXIMUM_SUN_ALTITUDE = -6
 
 // Every pass longer than this step is found. It is also the spacing of `skyPath`.

@@ -1,7 +1,7 @@
 /** The positive and the negative direction of each axis. */
 export const AXIS_COMPASS_POINTS = { latitude: ['n', 's'], longitude: ['e', 'w'] }
 
-export const COORDINATE_LIMITS = { latitude: 90, longitude: 180 }
+const COORDINATE_LIMITS = { latitude: 90, longitude: 180 }
 
 const MAXIMUM_TEXT_LENGTH = 80
 

@@ -30,7 +30,7 @@ export async function startTestServer({ environment, timeouts } = {}) {
     upstream.close()
   })
 
-  async function get(path, headers) {
+  async function fetchRoute(path, headers) {
     const response = await fetch(origin + path, { headers })
     const text = await response.text()
     const body = text ? JSON.parse(text) : undefined
@@ -41,5 +41,5 @@ export async function startTestServer({ environment, timeouts } = {}) {
     timeMs += durationMs
   }
 
-  return { origin, get, advanceClock, upstream, logLines }
+  return { origin, fetchRoute, advanceClock, upstream, logLines }
 }

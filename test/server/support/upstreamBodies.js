@@ -57,7 +57,7 @@ export function buildUpstreamAsteroid({ time = '2027-01-11T03:00:00Z', ...fields
 }
 
 /** Rows for the intervals `firstIndex` to `lastIndex`, where 0 starts at START_TIME_MS. */
-export function buildKpRows(firstIndex, lastIndex, fields) {
+function buildKpRows(firstIndex, lastIndex, fields) {
   return Array.from({ length: lastIndex - firstIndex + 1 }, (_, index) => ({
     time_tag: new Date(START_TIME_MS + (firstIndex + index) * KP_INTERVAL_MS)
       .toISOString()
