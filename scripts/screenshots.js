@@ -5,7 +5,7 @@ import path from 'node:path'
 import { parseArgs } from 'node:util'
 
 import { LANGUAGES } from '../domain/learn/taxonomy.js'
-import { auditAccessibility, auditNightPixels } from './screenshots/audits.js'
+import { auditAccessibility, auditNightPixels, auditTextFit } from './screenshots/audits.js'
 import { startPreview } from './screenshots/preview.js'
 
 const DEFAULT_SIZE = '390x844'
@@ -59,7 +59,7 @@ async function captureScene(job) {
   }
   const screenshot = await page.screenshot({ path: getOutputPath(job), caret: 'hide' })
   if (theme === 'night') problems.push(...(await auditNightPixels(screenshot)))
-  problems.push(...(await auditAccessibility(page, theme)))
+  problems.push(...(await auditAccessibility(page, theme)), ...(await auditTextFit(page)))
   await driver.close()
   return problems
 }
@@ -68,6 +68,7 @@ const jobs = options.languages
   .split(',')
   .flatMap((language) => options.themes.split(',').map((theme) => ({ language, theme })))
   .flatMap((variant) => scenes.map((scene) => ({ scene, ...variant })))
+  .filter(({ scene, theme }) => theme === (scene.theme ?? theme))
 const jobCount = jobs.length
 let failureCount = 0
 

@@ -39,3 +39,28 @@ export async function auditAccessibility(page, theme) {
     nodes.map(({ html, any }) => `${id}: ${any[0]?.message} ${html.slice(-120)}`)
   )
 }
+
+// Runs in the page.
+function listMisfitTexts() {
+  const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT)
+  const range = document.createRange()
+  const problems = []
+  while (walker.nextNode()) {
+    const node = walker.currentNode
+    const element = node.parentElement
+    if (!element.checkVisibility() || element.closest('[aria-hidden=true], svg')) continue
+    if (element.scrollWidth > element.clientWidth + 1) problems.push(`clipped text: ${node.data}`)
+    // Longer runs are addresses in the licence texts, which have to break somewhere.
+    for (const { 0: word, index } of node.data.matchAll(/(?<!\S)\p{L}{2,24}(?!\S)/gu)) {
+      range.setStart(node, index)
+      range.setEnd(node, index + word.length)
+      if (range.getClientRects().length > 1) problems.push(`word split over two lines: ${word}`)
+    }
+  }
+  return problems
+}
+
+/** Reports text that is wider than its box, or has a word split over two lines. */
+export function auditTextFit(page) {
+  return page.evaluate(listMisfitTexts)
+}

@@ -68,7 +68,7 @@ function createDriver(page, language) {
 /**
  * Creates a page with the saved state of `scene` and returns its driver; `load()` opens it.
  * A scene is `{ name, path, scenario?, getRecords?, settings?, isPro?, options?, time?, timeZone?,
- * run?(driver) }`.
+ * theme?, run?(driver) }`.
  */
 export async function openScene(preview, scene, { language, theme, viewport, deviceScaleFactor }) {
   const { time = DEFAULT_TIME, timeZone = 'Europe/Rome' } = scene

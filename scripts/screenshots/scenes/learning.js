@@ -35,6 +35,8 @@ export default [
   { name: 'home-first-run-offline', path: '', scenario: 'fresh', options: { isOnline: false } },
   {
     name: 'recovery',
+    // The settings, and so the theme, cannot be read.
+    theme: 'day',
     path: '',
     async run({ page, load }) {
       await page.addInitScript(() => {

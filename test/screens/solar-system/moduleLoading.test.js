@@ -2,8 +2,6 @@ import { screen } from '@testing-library/react-native'
 
 import { press, renderApp } from '../../support/renderApp.js'
 
-// With a cold cache, Babel transforms three during the test.
-
 const mockOnThreeEvaluated = jest.fn()
 
 jest.mock('expo-gl', () => require('../../support/fakeExpoGl.js'))
