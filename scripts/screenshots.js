@@ -51,7 +51,7 @@ async function captureScene(job) {
     if (message.type() === 'error' && !isFeedFailure) problems.push(message.text())
   })
   try {
-    await driver.load()
+    await driver.loadApp()
     await scene.run?.(driver)
     await page.waitForTimeout(SETTLE_DURATION_MS)
   } catch (error) {

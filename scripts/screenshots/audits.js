@@ -54,7 +54,8 @@ function listMisfitTexts() {
     for (const { 0: word, index } of node.data.matchAll(/(?<!\S)\p{L}{2,24}(?!\S)/gu)) {
       range.setStart(node, index)
       range.setEnd(node, index + word.length)
-      if (range.getClientRects().length > 1) problems.push(`word split over two lines: ${word}`)
+      const lineTops = new Set([...range.getClientRects()].map(({ top }) => top))
+      if (lineTops.size > 1) problems.push(`word split over two lines: ${word}`)
     }
   }
   return problems

@@ -57,16 +57,16 @@ function createDriver(page, language) {
     language,
     findText,
     t: createI18n(language).t,
-    press: (text) => findText(text).click(),
-    fill: (label, text) =>
+    pressControl: (text) => findText(text).click(),
+    fillField: (label, text) =>
       page.getByRole('textbox', { name: label, exact: true }).last().fill(text),
-    waitFor: (text) => findText(text).waitFor(),
-    scrollTo: (text) => findText(text).evaluate((element) => element.scrollIntoView()),
+    waitForText: (text) => findText(text).waitFor(),
+    scrollToText: (text) => findText(text).evaluate((element) => element.scrollIntoView()),
   }
 }
 
 /**
- * Creates a page with the saved state of `scene` and returns its driver; `load()` opens it.
+ * Creates a page with the saved state of `scene` and returns its driver; `loadApp()` opens it.
  * A scene is `{ name, path, scenario?, getRecords?, settings?, isPro?, options?, time?, timeZone?,
  * theme?, run?(driver) }`.
  */
@@ -94,7 +94,7 @@ export async function openScene(preview, scene, { language, theme, viewport, dev
     ...createDriver(page, language),
     devTools,
     close: () => context.close(),
-    async load() {
+    async loadApp() {
       await page.goto(`${preview.url}/${scene.path}`, { timeout: 300_000 })
       await page.getByRole('button').first().waitFor({ state: 'attached' })
     },

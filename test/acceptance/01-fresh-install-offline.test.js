@@ -3,14 +3,14 @@ import { screen } from '@testing-library/react-native'
 import { findArticle, getArticleBlocks, getArticleTitle } from '../../content/catalogue.js'
 import { getSpansText } from '../../domain/learn/articleText.js'
 import { getCurrentQuestion } from '../support/quiz.js'
-import { openTab, press, renderApp } from '../support/renderApp.js'
+import { openTab, pressControl, renderApp } from '../support/renderApp.js'
 
 test('a free article renders on a fresh install with no network', async () => {
   await renderApp({ isOnline: false })
 
   await openTab('Learn')
-  await press('Galaxies')
-  await press(getArticleTitle('andromeda', 'en'))
+  await pressControl('Galaxies')
+  await pressControl(getArticleTitle('andromeda', 'en'))
 
   const [firstParagraph] = getArticleBlocks(findArticle('andromeda'), 'en')
   expect(screen.getByText(getSpansText(firstParagraph.spans))).toBeOnTheScreen()
@@ -20,7 +20,7 @@ test('a Beginner quiz starts on a fresh install with no network', async () => {
   await renderApp({ isOnline: false })
 
   await openTab('Quizzes')
-  await press('Beginner')
+  await pressControl('Beginner')
 
   expect(screen.getByText('Astronomy · Beginner · 1 of 10')).toBeOnTheScreen()
   expect(getCurrentQuestion()).toMatchObject({ category: 'astronomy', level: 'beginner' })

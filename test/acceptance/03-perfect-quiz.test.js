@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native'
 
 import { answerQuestions } from '../support/quiz.js'
-import { advanceClock, openTab, press, renderApp } from '../support/renderApp.js'
+import { advanceClock, openTab, pressControl, renderApp } from '../support/renderApp.js'
 
 async function finishPerfectQuiz() {
   const app = await renderApp()
   await openTab('Quizzes')
-  await press('Beginner')
+  await pressControl('Beginner')
   await answerQuestions(10)
   await advanceClock(1000)
   return app
@@ -25,6 +25,6 @@ test('XP, streak and badge survive a restart', async () => {
   await app.restartApp()
 
   expect(screen.getByLabelText('Streak: 1 day')).toBeOnTheScreen()
-  await press('70 XP · 430 to Explorer')
+  await pressControl('70 XP · 430 to Explorer')
   expect(screen.getByLabelText('Flawless')).toBeOnTheScreen()
 })

@@ -3,19 +3,19 @@ import { screen } from '@testing-library/react-native'
 import { buildRecord } from '../../dev/scenarios.js'
 import { progressRecord } from '../../state/records/progressRecord.js'
 import { answerQuestions } from '../support/quiz.js'
-import { openTab, press, renderApp } from '../support/renderApp.js'
+import { openTab, pressControl, renderApp } from '../support/renderApp.js'
 
 test('a streak of 3 becomes 4 with the challenge and stays 4 after a second quiz', async () => {
   const progress = { streak: 3, bestStreak: 3, lastActiveDate: '2027-01-09' }
   await renderApp({ records: [buildRecord(progressRecord, progress)] })
 
-  await press('Daily challenge')
+  await pressControl('Daily challenge')
   await answerQuestions(5)
-  await press('Done')
+  await pressControl('Done')
   expect(screen.getByLabelText('Streak: 4 days')).toBeOnTheScreen()
 
   await openTab('Quizzes')
-  await press('Beginner')
+  await pressControl('Beginner')
   await answerQuestions(10)
   expect(screen.getByLabelText('Streak: 4 days')).toBeOnTheScreen()
 })

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native'
 import { buildRecord } from '../../dev/scenarios.js'
 import { progressRecord } from '../../state/records/progressRecord.js'
 import { answerQuestions } from '../support/quiz.js'
-import { openTab, press, renderApp } from '../support/renderApp.js'
+import { openTab, pressControl, renderApp } from '../support/renderApp.js'
 
 async function renderWithFortyCorrectAnswers() {
   const categoryTotals = { galaxies: { correctCount: 40, answerCount: 40 } }
@@ -12,8 +12,8 @@ async function renderWithFortyCorrectAnswers() {
 }
 
 async function openAccuracyMission() {
-  await press('Progress')
-  await press('Reach 80% accuracy')
+  await pressControl('Progress')
+  await pressControl('Reach 80% accuracy')
 }
 
 test('the accuracy mission is incomplete at 40 answers and 100% accuracy', async () => {
@@ -27,9 +27,9 @@ test('the accuracy mission is incomplete at 40 answers and 100% accuracy', async
 
 test('the accuracy mission completes at 50 answers', async () => {
   await renderWithFortyCorrectAnswers()
-  await press('Beginner')
+  await pressControl('Beginner')
   await answerQuestions(10)
-  await press('Done')
+  await pressControl('Done')
 
   await openAccuracyMission()
 

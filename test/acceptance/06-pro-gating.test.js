@@ -3,12 +3,12 @@ import { screen } from '@testing-library/react-native'
 import { findQuestionArticle } from '../../content/catalogue.js'
 import { WELCOME_DURATION_MS } from '../../screens/paywall/PaywallScreen.js'
 import { getCurrentQuestion } from '../support/quiz.js'
-import { advanceClock, openTab, press, renderApp } from '../support/renderApp.js'
+import { advanceClock, openTab, pressControl, renderApp } from '../support/renderApp.js'
 
 async function pressExpertAsFreeUser() {
   await renderApp()
   await openTab('Quizzes')
-  await press('Expert')
+  await pressControl('Expert')
 }
 
 test('the Expert level opens the Paywall for a free user', async () => {
@@ -21,7 +21,7 @@ test('the Expert level opens the Paywall for a free user', async () => {
 test('Expert starts after a purchase', async () => {
   await pressExpertAsFreeUser()
 
-  await press('Get Pro')
+  await pressControl('Get Pro')
   await advanceClock(WELCOME_DURATION_MS)
 
   expect(findQuestionArticle(getCurrentQuestion().id).level).toBe('expert')
@@ -30,7 +30,7 @@ test('Expert starts after a purchase', async () => {
 test('closing the Paywall starts no quiz', async () => {
   await pressExpertAsFreeUser()
 
-  await press('Close')
+  await pressControl('Close')
 
   expect(screen.getByText('Expert')).toBeOnTheScreen()
   expect(screen.queryByTestId('prompt')).toBeNull()

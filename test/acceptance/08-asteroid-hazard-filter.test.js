@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
 
 import { buildFeedsRecord } from '../../dev/feedScenarios.js'
-import { DEFAULT_TIME, press, renderApp } from '../support/renderApp.js'
+import { DEFAULT_TIME, pressControl, renderApp } from '../support/renderApp.js'
 
 function listAsteroidNames() {
   return screen.getAllByText(/^\d{4} [A-Z]{2}\d*$/).map(({ props }) => props.children)
@@ -12,7 +12,7 @@ test('the hazardous-only toggle leaves only items with the hazard badge', async 
   await renderApp({ path: 'asteroids', isOnline: false, records })
   expect(listAsteroidNames()).toContain('2024 XK7')
 
-  await press('Potentially hazardous only')
+  await pressControl('Potentially hazardous only')
 
   expect(listAsteroidNames()).toEqual(['2001 QC34', '2008 AF4', '2020 BX12'])
   expect(screen.getAllByText('Potentially hazardous')).toHaveLength(3)

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native'
 
-import { fillField, openTab, press, renderApp } from '../support/renderApp.js'
+import { fillField, openTab, pressControl, renderApp } from '../support/renderApp.js'
 
 async function openPlannerWithLocationDenied() {
   await renderApp({ locationMode: 'denied' })
@@ -21,7 +21,7 @@ test('manual coordinates complete the planner', async () => {
 
   await fillField('Latitude', '41,9')
   await fillField('Longitude', '12.5')
-  await press('Use these coordinates')
+  await pressControl('Use these coordinates')
 
   expect(screen.getByText(/^Darkest 19:34\W+05:57$/)).toBeOnTheScreen()
 })

@@ -2,19 +2,19 @@ import { screen } from '@testing-library/react-native'
 
 import { getArticleTitle } from '../../content/catalogue.js'
 import { getPicture } from '../../dev/server/fixtures/apod.js'
-import { openTab, press, renderApp } from '../support/renderApp.js'
+import { openTab, pressControl, renderApp } from '../support/renderApp.js'
 
 async function switchToItalian() {
   await renderApp()
-  await press('Settings')
-  await press('Italiano')
-  await press('Indietro')
+  await pressControl('Settings')
+  await pressControl('Italiano')
+  await pressControl('Indietro')
 }
 
 test('Italian switches the interface and the article titles', async () => {
   await switchToItalian()
   await openTab('Impara')
-  await press('Galassie')
+  await pressControl('Galassie')
   expect(screen.getByText(getArticleTitle('andromeda', 'it'))).toBeOnTheScreen()
   expect(screen.queryByText(getArticleTitle('andromeda', 'en'))).toBeNull()
 })
@@ -22,7 +22,7 @@ test('Italian switches the interface and the article titles', async () => {
 test('the daily image offers an Italian explanation', async () => {
   const { title, text } = getPicture('2027-01-10')
   await switchToItalian()
-  await press(title)
+  await pressControl(title)
   expect(screen.getByRole('radio', { name: 'Italiano' })).toBeChecked()
   expect(screen.getByText(text.it)).toBeOnTheScreen()
 })

@@ -10,7 +10,7 @@ import {
   advanceClock,
   fillField,
   openTab,
-  press,
+  pressControl,
   renderApp,
   resumeAppAt,
 } from '../support/renderApp.js'
@@ -20,9 +20,9 @@ test('a beginner keeps the best streak and the XP across a missed day', async ()
 
   for (const time of ['10T23:58', '11T00:02', '12T21:00', '14T08:00']) {
     await resumeAppAt(`2027-01-${time}:00+01:00`)
-    await press('Daily challenge')
+    await pressControl('Daily challenge')
     await answerQuestions(5, { wrongCount: 1 })
-    await press('Done')
+    await pressControl('Done')
   }
 
   await app.restartApp()
@@ -35,21 +35,21 @@ test('a stargazer plans Saturday at a remote site and opens the plan there offli
     path: 'tonight',
     settings: { ...ROME_SETTINGS, nightMode: 'auto' },
   })
-  await press('Sky calendar')
-  await press(/^Saturday 16 January/)
-  await press('Plan this night')
+  await pressControl('Sky calendar')
+  await pressControl(/^Saturday 16 January/)
+  await pressControl('Plan this night')
   await fillField('Site name', 'Campo Imperatore')
   await fillField('Latitude', '42.44, 13.56')
-  await press('Save plan')
+  await pressControl('Save plan')
 
   await app.setOptions({ isOnline: false })
   await resumeAppAt('2027-01-16T21:00:00+01:00')
   await app.restartApp()
   expect(screen.getByRole('switch', { name: 'Night mode' })).toBeChecked()
   await openTab('Tonight')
-  await press('Sessions')
-  await press('Campo Imperatore')
-  await press('Sky chart')
+  await pressControl('Sessions')
+  await pressControl('Campo Imperatore')
+  await pressControl('Sky chart')
 
   expect(screen.getByText('16 Jan · Campo Imperatore')).toBeOnTheScreen()
 })
@@ -59,7 +59,7 @@ test('an Italian ISS watcher denies location, types coordinates and gets a pass'
 
   await fillField('Latitudine', '41°54′N')
   await fillField('Longitudine', '12,5 E')
-  await press('Usa queste coordinate')
+  await pressControl('Usa queste coordinate')
 
   expect(screen.getByText('Roma')).toBeOnTheScreen()
   expect(screen.getByText('17:46')).toBeOnTheScreen()
@@ -67,8 +67,8 @@ test('an Italian ISS watcher denies location, types coordinates and gets a pass'
 
 test('Pro works offline after a purchase, and its expiry locks the article but keeps it read', async () => {
   const app = await renderApp({ path: 'learn/astronomy' })
-  await press(getArticleTitle('venus', 'en'))
-  await press('Get Pro')
+  await pressControl(getArticleTitle('venus', 'en'))
+  await pressControl('Get Pro')
   await advanceClock(WELCOME_DURATION_MS)
 
   await app.setOptions({ isOnline: false })
@@ -78,6 +78,6 @@ test('Pro works offline after a purchase, and its expiry locks the article but k
 
   await app.setOptions({ isOnline: true, ownedProductId: null })
   expect(screen.getByText('Unlock with Pro')).toBeOnTheScreen()
-  await press('Back')
+  await pressControl('Back')
   expect(screen.getByText('1 of 24 read')).toBeOnTheScreen()
 })

@@ -2,7 +2,7 @@
 import { screen } from '@testing-library/react-native'
 
 import { loadNativeStyles } from '../support/nativeStyles.js'
-import { press, renderApp } from '../support/renderApp.js'
+import { pressControl, renderApp } from '../support/renderApp.js'
 
 beforeEach(loadNativeStyles)
 
@@ -16,7 +16,7 @@ test('night mode recolours text that is already on screen', async () => {
   await renderApp()
   expect(screen.getByText('Space Guide')).toHaveStyle({ color: 'rgba(250, 250, 250, 1)' })
 
-  await press('Night mode')
+  await pressControl('Night mode')
 
   expect(screen.getByText('Space Guide')).toHaveStyle({ color: 'rgba(255, 64, 51, 1)' })
 })

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native'
 
 import { settingsRecord } from '../../state/records/settingsRecord.js'
 import { createMemoryStorage } from '../support/createMemoryStorage.js'
-import { advanceClock, press, renderApp } from '../support/renderApp.js'
+import { advanceClock, pressControl, renderApp } from '../support/renderApp.js'
 
 test('a render error shows the recovery screen, which restarts the app', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => {})
@@ -11,8 +11,8 @@ test('a render error shows the recovery screen, which restarts the app', async (
     throw new Error('Simulated native failure')
   }
 
-  await press('Beginner')
-  await press('Start again')
+  await pressControl('Beginner')
+  await pressControl('Start again')
   await advanceClock()
 
   expect(screen.getByText('Daily challenge')).toBeOnTheScreen()
@@ -23,7 +23,7 @@ test('storage that fails to open shows the recovery screen, which tries again', 
   jest.spyOn(storage, 'getAllKeys').mockRejectedValueOnce(new Error('Simulated read failure'))
   await renderApp({ services: { storage } })
 
-  await press('Start again')
+  await pressControl('Start again')
   await advanceClock()
 
   expect(screen.getByText('Daily challenge')).toBeOnTheScreen()
@@ -32,7 +32,7 @@ test('storage that fails to open shows the recovery screen, which tries again', 
 test('a failed save is shown until an automatic retry succeeds', async () => {
   const app = await renderApp()
   app.services.storage.isFailing = true
-  await press('Night mode')
+  await pressControl('Night mode')
   expect(screen.getByText(/aren’t saved yet/)).toBeOnTheScreen()
 
   app.services.storage.isFailing = false

@@ -4,7 +4,13 @@ import { buildFeedsRecord } from '../../dev/feedScenarios.js'
 import { ROME_SETTINGS } from '../../dev/scenarios.js'
 import { REQUEST_TIMEOUT_MS } from '../../services/apiClient.js'
 import { DAY_MS } from '../../utils/time.js'
-import { advanceClock, DEFAULT_TIME, openTab, press, renderApp } from '../support/renderApp.js'
+import {
+  advanceClock,
+  DEFAULT_TIME,
+  openTab,
+  pressControl,
+  renderApp,
+} from '../support/renderApp.js'
 
 const LIVE_TILES = ['Space station', 'Launches', 'Aurora', 'Asteroids', 'Crew']
 const RECORDS_BY_CACHE = {
@@ -14,12 +20,12 @@ const RECORDS_BY_CACHE = {
 
 // A screen that threw would have been replaced by the recovery screen, which has no such control.
 async function visitEveryFeedScreen() {
-  await press(/^Picture of the day/)
-  await press('Back')
+  await pressControl(/^Picture of the day/)
+  await pressControl('Back')
   await openTab('Explore')
   for (const tile of LIVE_TILES) {
-    await press(tile)
-    await press('Back')
+    await pressControl(tile)
+    await pressControl('Back')
   }
   await openTab('Tonight')
 }

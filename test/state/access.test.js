@@ -5,7 +5,7 @@ import { buildRecord } from '../../dev/scenarios.js'
 import { UNOPENED_ARTICLE_STATE } from '../../domain/learn/reading.js'
 import { articlesRecord } from '../../state/records/articlesRecord.js'
 import { progressRecord } from '../../state/records/progressRecord.js'
-import { advanceClock, fillField, press, renderApp } from '../support/renderApp.js'
+import { advanceClock, fillField, pressControl, renderApp } from '../support/renderApp.js'
 
 const PRO_ARTICLE = ARTICLES.find(({ isPro }) => isPro)
 const PRO_TITLE = getArticleTitle(PRO_ARTICLE.id, 'en')
@@ -13,29 +13,29 @@ const PRO_TITLE = getArticleTitle(PRO_ARTICLE.id, 'en')
 const queryReader = () => screen.queryByTestId('article-scroll')
 
 async function purchaseAndContinue() {
-  await press('Get Pro')
-  await press('Continue')
+  await pressControl('Get Pro')
+  await pressControl('Continue')
 }
 
 const ARTICLE_ROUTES = {
   async category() {
     await renderApp({ path: `learn/${PRO_ARTICLE.category}` })
-    await press(PRO_TITLE)
+    await pressControl(PRO_TITLE)
   },
   async search() {
     await renderApp({ path: 'learn' })
     await fillField(`Search ${ARTICLES.length} articles`, PRO_TITLE)
     await advanceClock(500)
-    await press(PRO_TITLE)
+    await pressControl(PRO_TITLE)
   },
   async bookmarks() {
     const states = { [PRO_ARTICLE.id]: { ...UNOPENED_ARTICLE_STATE, bookmarked: true } }
     await renderApp({ path: 'bookmarks', records: [buildRecord(articlesRecord, states)] })
-    await press(PRO_TITLE)
+    await pressControl(PRO_TITLE)
   },
   async link() {
     await renderApp({ path: `article/${PRO_ARTICLE.id}` })
-    await press('Unlock with Pro')
+    await pressControl('Unlock with Pro')
   },
 }
 
@@ -53,10 +53,10 @@ test.each(Object.keys(ARTICLE_ROUTES))(
 
 test('a Pro article stays closed when the purchase is only pending', async () => {
   await renderApp({ path: `learn/${PRO_ARTICLE.category}`, purchaseOutcome: 'pending' })
-  await press(PRO_TITLE)
+  await pressControl(PRO_TITLE)
 
-  await press('Get Pro')
-  await press('Close')
+  await pressControl('Get Pro')
+  await pressControl('Close')
 
   expect(queryReader()).toBeNull()
 })
@@ -65,7 +65,7 @@ test('a link to a Pro level starts only after a purchase', async () => {
   await renderApp({ path: 'quiz/galaxies/advanced' })
   expect(screen.queryByTestId('prompt')).toBeNull()
 
-  await press('Unlock with Pro')
+  await pressControl('Unlock with Pro')
   await purchaseAndContinue()
 
   expect(screen.getByTestId('prompt')).toBeOnTheScreen()
@@ -73,7 +73,7 @@ test('a link to a Pro level starts only after a purchase', async () => {
 
 test('a Pro mission opens only after a purchase', async () => {
   await renderApp({ path: 'progress' })
-  await press('Read 25 articles')
+  await pressControl('Read 25 articles')
   expect(screen.queryByText(/^An article counts once/)).toBeNull()
 
   await purchaseAndContinue()
@@ -85,7 +85,7 @@ test('an archive date older than 30 days loads only after a purchase', async () 
   const { services } = await renderApp({ path: 'daily-image/2020-05-05' })
   expect(services.api.requestedPaths).not.toContain('/apod?date=2020-05-05')
 
-  await press('See Pro')
+  await pressControl('See Pro')
   await purchaseAndContinue()
 
   expect(services.api.requestedPaths).toContain('/apod?date=2020-05-05')

@@ -6,7 +6,13 @@ import { alertsRecord } from '../../state/records/alertsRecord.js'
 import { plansRecord } from '../../state/records/plansRecord.js'
 import { HOUR_MS, MINUTE_MS } from '../../utils/time.js'
 import { buildPlan } from '../../dev/buildPlan.js'
-import { advanceClock, DEFAULT_TIME, fillField, press, renderApp } from '../support/renderApp.js'
+import {
+  advanceClock,
+  DEFAULT_TIME,
+  fillField,
+  pressControl,
+  renderApp,
+} from '../support/renderApp.js'
 
 const NOW_MS = Date.parse(DEFAULT_TIME)
 const LAUNCH = buildFeedsRecord(NOW_MS).data.launches.payload.find(
@@ -19,7 +25,7 @@ const LAUNCH_ALERTS = { record: alertsRecord, data: [{ kind: 'launch', id: LAUNC
 async function renderPlanWithAlert() {
   const records = [{ record: plansRecord, data: [buildPlan()] }]
   const app = await renderApp({ path: 'sessions/plan-1', settings: ROME_SETTINGS, records })
-  await press('Alert me 30 min before')
+  await pressControl('Alert me 30 min before')
   return app
 }
 
@@ -32,29 +38,29 @@ describe('a launch alert', () => {
   test('is scheduled and cancelled by its button', async () => {
     const { services } = await renderApp({ path: LAUNCH_PATH })
 
-    await press('Alert me 15 min before')
+    await pressControl('Alert me 15 min before')
     expect(services.reminders.alerts).toMatchObject([
       { title: LAUNCH.mission, timeMs: LAUNCH_DELIVERY_MS },
     ])
 
-    await press('Turn off the alert')
+    await pressControl('Turn off the alert')
     expect(services.reminders.alerts).toEqual([])
   })
 
   test('explains the permission before the first prompt', async () => {
     const { services } = await renderApp({ path: LAUNCH_PATH, notificationMode: 'undetermined' })
 
-    await press('Alert me 15 min before')
+    await pressControl('Alert me 15 min before')
     expect(await services.reminders.getPermission()).toBe('undetermined')
 
-    await press('Continue')
+    await pressControl('Continue')
     expect(services.reminders.alerts).toHaveLength(1)
   })
 
   test('is not saved when the permission is denied', async () => {
     const app = await renderApp({ path: LAUNCH_PATH, notificationMode: 'denied' })
 
-    await press('Alert me 15 min before')
+    await pressControl('Alert me 15 min before')
 
     expect(screen.getByText(/Notifications are off/)).toBeOnTheScreen()
     expect(app.getSavedData(alertsRecord)).toEqual([])
@@ -76,7 +82,7 @@ describe('a launch alert', () => {
   test('can be turned off in Settings', async () => {
     const { services } = await renderApp({ path: 'settings', records: [LAUNCH_ALERTS] })
 
-    await press(`Turn off the alert: ${LAUNCH.mission}`)
+    await pressControl(`Turn off the alert: ${LAUNCH.mission}`)
 
     expect(services.reminders.alerts).toEqual([])
   })
@@ -98,7 +104,7 @@ describe('a launch alert', () => {
     await renderApp({ services: app.services })
 
     expect(screen.getByText(LAUNCH.missionDescription)).toBeOnTheScreen()
-    await press('Back')
+    await pressControl('Back')
     expect(screen.getByRole('heading', { name: 'Explore' })).toBeOnTheScreen()
   })
 })
@@ -106,7 +112,7 @@ describe('a launch alert', () => {
 describe('a pass alert', () => {
   async function renderPassWithAlert() {
     const app = await renderApp({ path: 'iss', settings: ROME_SETTINGS })
-    await press('Alert me 10 min before')
+    await pressControl('Alert me 10 min before')
     return app
   }
 
@@ -136,11 +142,11 @@ describe('a plan alert', () => {
   test('follows an edited start time', async () => {
     const { services } = await renderPlanWithAlert()
 
-    await press('Edit plan')
-    await press('21:00')
+    await pressControl('Edit plan')
+    await pressControl('21:00')
     await fillField('HH:mm', '22:15')
-    await press('Done')
-    await press('Save plan')
+    await pressControl('Done')
+    await pressControl('Save plan')
 
     expect(services.reminders.alerts).toMatchObject([
       {
@@ -153,7 +159,7 @@ describe('a plan alert', () => {
   test('is cancelled when the plan is deleted', async () => {
     const { services } = await renderPlanWithAlert()
 
-    await press('Delete plan')
+    await pressControl('Delete plan')
 
     expect(services.reminders.alerts).toEqual([])
   })

@@ -4,7 +4,7 @@ import { SLOW_STORE_DELAY_MS } from '../../dev/FakeBilling.js'
 import { buildRecord } from '../../dev/scenarios.js'
 import { entitlementRecord } from '../../state/records/entitlementRecord.js'
 import { progressRecord } from '../../state/records/progressRecord.js'
-import { advanceClock, press, renderApp, setAppState } from '../support/renderApp.js'
+import { advanceClock, pressControl, renderApp, setAppState } from '../support/renderApp.js'
 
 const EXPERT_QUIZ_PATH = 'quiz/galaxies/expert'
 
@@ -40,7 +40,7 @@ test('a query that started before a purchase does not undo it', async () => {
   await setAppState('background')
   await setAppState('active')
 
-  await press('Get Pro')
+  await pressControl('Get Pro')
   await advanceClock(SLOW_STORE_DELAY_MS)
 
   expect(app.getSavedData(entitlementRecord).isPro).toBe(true)

@@ -8,7 +8,7 @@ import { createFakeApi } from '../support/createFakeApi.js'
 import {
   advanceClock,
   DEFAULT_TIME,
-  press,
+  pressControl,
   renderApp,
   resumeAppAt,
   setAppState,
@@ -101,7 +101,7 @@ test('fetched data survives an offline restart', async () => {
 test('a first run with a failing server offers a retry', async () => {
   const app = await renderApp({ path: 'crew', serverMode: 'error' })
   await app.setOptions({ serverMode: 'ok' })
-  await press('Try again')
+  await pressControl('Try again')
   expect(screen.getByText('Thomas Pesquet')).toBeOnTheScreen()
 })
 

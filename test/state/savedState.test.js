@@ -8,7 +8,7 @@ import { dailyImagesRecord } from '../../state/records/dailyImagesRecord.js'
 import { entitlementRecord } from '../../state/records/entitlementRecord.js'
 import { feedsRecord } from '../../state/records/feedsRecord.js'
 import envelopesByKey from '../fixtures/storage-format-1.json'
-import { openTab, press, renderApp } from '../support/renderApp.js'
+import { openTab, pressControl, renderApp } from '../support/renderApp.js'
 
 const RECORDS = [...BACKUP_RECORDS, alertsRecord, entitlementRecord, feedsRecord, dailyImagesRecord]
 const RECORD_CASES = RECORDS.map((record) => [record.key, record])
@@ -33,7 +33,7 @@ test('the app shows the progress and the plan of format 1', async () => {
   expect(screen.getByText('80 XP · 420 to Explorer')).toBeOnTheScreen()
   expect(screen.getByText('10 Jan · 2 of 5 answered')).toBeOnTheScreen()
   await openTab('Tonight')
-  await press(/^Sessions/)
+  await pressControl(/^Sessions/)
   expect(screen.getByText('Campo Felice')).toBeOnTheScreen()
 })
 
@@ -43,7 +43,7 @@ test.each(RECORD_CASES)(
     const app = await renderWithFixture(damagedRecord)
 
     expect(screen.getByText(/the saved data is damaged/)).toBeOnTheScreen()
-    await press('Continue')
+    await pressControl('Continue')
     expect(screen.getByText('Daily challenge')).toBeOnTheScreen()
     for (const record of RECORDS.filter((candidate) => candidate !== damagedRecord)) {
       expect(app.getSavedData(record)).toMatchObject(getEnvelope(record).data)

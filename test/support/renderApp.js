@@ -35,7 +35,7 @@ export async function resumeAppAt(time) {
 }
 
 /** Presses the topmost control with this accessible name or text. */
-export async function press(name) {
+export async function pressControl(name) {
   const matches = [...screen.queryAllByText(name), ...screen.queryAllByLabelText(name)]
   await act(async () => fireEvent.press(matches.at(-1) ?? screen.getByText(name)))
   await advanceClock()

@@ -5,8 +5,8 @@ const path = 'daily-image'
 const BEFORE_PUBLICATION = '2027-01-11T00:30:00+01:00'
 
 /** Loads today's image, then reopens the app on the next day with no network. */
-async function reopenOfflineNextDay({ page, waitFor, t }) {
-  await waitFor(t('dailyImage:zoom'))
+async function reopenOfflineNextDay({ page, waitForText, t }) {
+  await waitForText(t('dailyImage:zoom'))
   await page.evaluate(
     ([key, shiftMs]) => {
       const options = JSON.parse(localStorage.getItem(key))
@@ -16,12 +16,12 @@ async function reopenOfflineNextDay({ page, waitFor, t }) {
     [OPTIONS_STORAGE_KEY, DAY_MS]
   )
   await page.reload()
-  await waitFor(t('dailyImage:zoom'))
+  await waitForText(t('dailyImage:zoom'))
 }
 
-async function zoomIn({ page, press, waitFor, t }) {
-  await press(t('dailyImage:zoom'))
-  await waitFor(t('dailyImage:zoomHint'))
+async function zoomIn({ page, pressControl, waitForText, t }) {
+  await pressControl(t('dailyImage:zoom'))
+  await waitForText(t('dailyImage:zoomHint'))
   const { width, height } = page.viewportSize()
   await page.mouse.dblclick(width / 2, height / 2, { delay: 40 })
 }
@@ -38,7 +38,11 @@ export default [
   { name: 'daily-image-unpublished', path, time: BEFORE_PUBLICATION },
   { name: 'daily-image-archive', path: `${path}/2004-03-09`, isPro: true },
   { name: 'daily-image-locked', path: `${path}/2004-03-09` },
-  { name: 'daily-image-viewer', path, run: ({ press, t }) => press(t('dailyImage:zoom')) },
+  {
+    name: 'daily-image-viewer',
+    path,
+    run: ({ pressControl, t }) => pressControl(t('dailyImage:zoom')),
+  },
   { name: 'daily-image-zoomed', path, run: zoomIn },
   { name: 'home-image-unpublished', path: '', time: BEFORE_PUBLICATION },
   { name: 'home-image-first-run-offline', path: '', options: { isOnline: false } },

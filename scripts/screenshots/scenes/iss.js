@@ -10,12 +10,12 @@ const buildOfflineScene = (cacheAgeMs) => ({
   getRecords: ({ timeMs }) => [buildFeedsRecord(timeMs - cacheAgeMs)],
 })
 
-const scrollToPasses = ({ scrollTo, t }) => scrollTo(t('iss:passes'))
-const locateDevice = ({ press, t }) => press(t('location:useDevice'))
+const scrollToPasses = ({ scrollToText, t }) => scrollToText(t('iss:passes'))
+const locateDevice = ({ pressControl, t }) => pressControl(t('location:useDevice'))
 const searchFor =
   (query) =>
-  ({ fill, t }) =>
-    fill(t('location:searchCity'), query)
+  ({ fillField, t }) =>
+    fillField(t('location:searchCity'), query)
 
 const ISS_SCENES = [
   { name: 'iss' },
@@ -23,7 +23,7 @@ const ISS_SCENES = [
   {
     name: 'iss-selected-pass',
     async run(driver) {
-      await driver.press(new RegExp(`^${driver.t('iss:tomorrow')}`))
+      await driver.pressControl(new RegExp(`^${driver.t('iss:tomorrow')}`))
       await scrollToPasses(driver)
     },
   },
@@ -56,11 +56,11 @@ const LOCATION_SCENES = [
   { name: 'location-timeout', options: { locationMode: 'timeout' }, run: locateDevice },
   {
     name: 'location-invalid',
-    async run({ press, fill, t }) {
-      await press(t('location:methods.coordinates'))
-      await fill(t('location:latitude.label'), '-33 N')
-      await fill(t('location:longitude.label'), '200')
-      await press(t('location:useCoordinates'))
+    async run({ pressControl, fillField, t }) {
+      await pressControl(t('location:methods.coordinates'))
+      await fillField(t('location:latitude.label'), '-33 N')
+      await fillField(t('location:longitude.label'), '200')
+      await pressControl(t('location:useCoordinates'))
     },
   },
 ]

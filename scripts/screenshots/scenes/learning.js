@@ -7,9 +7,9 @@ import { answerQuestion, answerQuestions } from '../answerQuestions.js'
 const QUIZ_PATH = 'quiz/galaxies/beginner'
 
 const searchFor = (text) => (driver) =>
-  driver.fill(driver.t('learn:search.all', { total: ARTICLES.length }), text)
+  driver.fillField(driver.t('learn:search.all', { total: ARTICLES.length }), text)
 
-const scrollToText = (key) => (driver) => driver.scrollTo(driver.t(key))
+const scrollToKey = (key) => (driver) => driver.scrollToText(driver.t(key))
 
 async function openLongestTitle({ page, language }) {
   const getLength = ({ id }) => getArticleTitle(id, language).length
@@ -27,7 +27,12 @@ function scheduleLongestQuestion({ language }) {
   return [buildRecord(progressRecord, { reviews: { [id]: { stage: 0, dueDate: '2027-01-01' } } })]
 }
 
-const LONGEST_QUESTION = { path: 'review', isPro: true, getRecords: scheduleLongestQuestion }
+const LONGEST_QUESTION = {
+  path: 'review',
+  scenario: 'fresh',
+  isPro: true,
+  getRecords: scheduleLongestQuestion,
+}
 
 export default [
   { name: 'home', path: '' },
@@ -38,26 +43,26 @@ export default [
     // The settings, and so the theme, cannot be read.
     theme: 'day',
     path: '',
-    async run({ page, load }) {
+    async run({ page, loadApp }) {
       await page.addInitScript(() => {
         Storage.prototype.key = () => {
           throw new Error('Simulated read failure')
         }
       })
-      await load()
+      await loadApp()
     },
   },
   { name: 'storage-damaged', path: '', scenario: 'damaged' },
   {
     name: 'storage-save-failed',
     path: 'article/big-bang',
-    async run({ page, press, t }) {
+    async run({ page, pressControl, t }) {
       await page.evaluate(() => {
         Storage.prototype.setItem = () => {
           throw new Error('Simulated write failure')
         }
       })
-      await press(
+      await pressControl(
         new RegExp(`${t('learn:reader.addBookmark')}|${t('learn:reader.removeBookmark')}`)
       )
     },
@@ -69,7 +74,7 @@ export default [
   {
     name: 'learn-category-locked',
     path: 'learn/astronomy',
-    run: scrollToText('common:levels.intermediate'),
+    run: scrollToKey('common:levels.intermediate'),
   },
   { name: 'learn-bookmarks', path: 'bookmarks' },
   { name: 'learn-bookmarks-empty', path: 'bookmarks', scenario: 'fresh' },
@@ -85,7 +90,7 @@ export default [
     name: 'article-end',
     path: 'article/andromeda',
     scenario: 'fresh',
-    run: scrollToText('learn:reader.nextArticle'),
+    run: scrollToKey('learn:reader.nextArticle'),
   },
   { name: 'article-locked', path: 'article/venus' },
   { name: 'article-not-found', path: 'article/unknown' },
@@ -108,7 +113,11 @@ export default [
     run: (driver) => answerQuestion(driver, false),
   },
   { name: 'quiz-locked', path: 'quiz/galaxies/expert' },
-  { name: 'quiz-leave', path: QUIZ_PATH, run: ({ press, t }) => press(t('common:close')) },
+  {
+    name: 'quiz-leave',
+    path: QUIZ_PATH,
+    run: ({ pressControl, t }) => pressControl(t('common:close')),
+  },
   {
     name: 'quiz-result-rank-up',
     path: QUIZ_PATH,
@@ -126,25 +135,26 @@ export default [
   { name: 'review-empty', path: 'review', scenario: 'fresh' },
   { name: 'progress', path: 'progress' },
   { name: 'progress-first-run', path: 'progress', scenario: 'fresh' },
-  { name: 'progress-missions', path: 'progress', run: scrollToText('progress:missions') },
-  { name: 'progress-activity', path: 'progress', run: scrollToText('progress:activity') },
+  { name: 'progress-missions', path: 'progress', run: scrollToKey('progress:missions') },
+  { name: 'progress-activity', path: 'progress', run: scrollToKey('progress:activity') },
   {
     name: 'progress-badge',
     path: 'progress',
-    run: ({ press, t }) => press(t('progress:badges.flawless')),
+    run: ({ pressControl, t }) => pressControl(t('progress:badges.flawless')),
   },
   {
     name: 'progress-all-badges',
     path: 'progress',
     scenario: 'tenYears',
     isPro: true,
-    run: ({ press, t }) => press(t('progress:showAllBadges')),
+    run: ({ pressControl, t }) => pressControl(t('progress:showAllBadges')),
   },
   {
     name: 'progress-mission',
     path: 'progress',
     scenario: 'fresh',
-    run: ({ press, t }) => press(t('progress:missionTitles.accuracy', { target: 80 })),
+    run: ({ pressControl, t }) =>
+      pressControl(t('progress:missionTitles.accuracy', { target: 80 })),
   },
   { name: 'settings', path: 'settings' },
 ]

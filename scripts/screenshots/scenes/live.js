@@ -26,19 +26,23 @@ export default [
     options: { isOnline: false },
     getRecords: getOldCache,
   },
-  { name: 'launch-detail', path: 'launches', run: ({ press }) => press('Galileo L16') },
+  {
+    name: 'launch-detail',
+    path: 'launches',
+    run: ({ pressControl }) => pressControl('Galileo L16'),
+  },
   { name: 'launch-unscheduled', path: 'launches/unscheduled-45' },
   { name: 'launch-missing', path: 'launches/unknown' },
   { name: 'aurora-storm', path: 'aurora', options: { serverMode: 'storm' } },
   {
     name: 'aurora-flares',
     path: 'aurora',
-    run: ({ scrollTo, t }) => scrollTo(t('live:aurora.flaresTitle')),
+    run: ({ scrollToText, t }) => scrollToText(t('live:aurora.flaresTitle')),
   },
   {
     name: 'asteroids-hazardous',
     path: 'asteroids',
-    run: ({ press, t }) => press(t('live:asteroids.filter')),
+    run: ({ pressControl, t }) => pressControl(t('live:asteroids.filter')),
   },
   { name: 'home-live-stale', path: '', ...STATES.stale },
 ]

@@ -40,8 +40,8 @@ const MANY_PLANS = Array.from({ length: 500 }, (_, index) => ({
 }))
 
 const withPlans = (plans) => ({ getRecords: () => [{ record: plansRecord, data: plans }] })
-const pressKey = (key) => (driver) => driver.press(driver.t(key))
-const scrollToKey = (key) => (driver) => driver.scrollTo(driver.t(key))
+const pressKey = (key) => (driver) => driver.pressControl(driver.t(key))
+const scrollToKey = (key) => (driver) => driver.scrollToText(driver.t(key))
 
 export default [
   { name: 'planner', path: 'tonight' },
@@ -61,9 +61,9 @@ export default [
   {
     name: 'planner-target-added',
     path: 'tonight',
-    async run({ press, scrollTo, t }) {
-      await press(t('planner:targets.add', { name: t('sky:messier.42') }))
-      await scrollTo(t('planner:yourPlan'))
+    async run({ pressControl, scrollToText, t }) {
+      await pressControl(t('planner:targets.add', { name: t('sky:messier.42') }))
+      await scrollToText(t('planner:yourPlan'))
     },
   },
   { name: 'planner-no-moonrise', path: 'tonight?date=2027-01-17' },
@@ -87,7 +87,7 @@ export default [
     name: 'planner-site',
     path: 'tonight',
     ...withPlans(PLANS),
-    run: ({ press }) => press(/^Rom[ae]$/),
+    run: ({ pressControl }) => pressControl(/^Rom[ae]$/),
   },
   { name: 'planner-calendar', path: 'tonight/calendar' },
   {
@@ -114,7 +114,7 @@ export default [
     name: 'sessions-deleted',
     path: 'sessions',
     ...withPlans(PLANS),
-    run: ({ press, t }) => press(t('sessions:deleteNamed', { site: PLAN.site })),
+    run: ({ pressControl, t }) => pressControl(t('sessions:deleteNamed', { site: PLAN.site })),
   },
   { name: 'sessions-plan', path: 'sessions/first', ...withPlans(PLANS) },
   {
@@ -138,9 +138,9 @@ export default [
   {
     name: 'sessions-form-discard',
     path: 'session-form',
-    async run({ fill, press, t }) {
-      await fill(t('sessions:fields.notes'), PLAN.notes)
-      await press(t('common:back'))
+    async run({ fillField, pressControl, t }) {
+      await fillField(t('sessions:fields.notes'), PLAN.notes)
+      await pressControl(t('common:back'))
     },
   },
 ]

@@ -10,8 +10,8 @@ const BACKUP_TEXT = readFileSync(
 
 const pressKeys =
   (...keys) =>
-  async ({ press, t }) => {
-    for (const key of keys) await press(t(key))
+  async ({ pressControl, t }) => {
+    for (const key of keys) await pressControl(t(key))
   }
 
 const createPurchaseScene = (name, purchaseOutcome) => ({
@@ -26,8 +26,8 @@ const createImportScene = (name, backupFileText) => ({
   path: 'settings',
   options: { backupFileText },
   async run(driver) {
-    await driver.scrollTo(driver.t('backup:title'))
-    await driver.press(driver.t('backup:import'))
+    await driver.scrollToText(driver.t('backup:title'))
+    await driver.pressControl(driver.t('backup:import'))
   },
 })
 
@@ -37,7 +37,7 @@ function getAlertRecords({ timeMs }) {
   return [feeds, { record: alertsRecord, data: launches.map(({ id }) => ({ kind: 'launch', id })) }]
 }
 
-const scrollToReminders = ({ scrollTo, t }) => scrollTo(t('alerts:title'))
+const scrollToReminders = ({ scrollToText, t }) => scrollToText(t('alerts:title'))
 const pressPassAlert = ({ page, t }) =>
   page
     .getByLabel(t('alerts:add', { minutes: 10 }))
@@ -54,9 +54,9 @@ export default [
   {
     name: 'paywall-success',
     path: 'pro',
-    async run({ page, press, t }) {
+    async run({ page, pressControl, t }) {
       // The welcome closes on a timer, but only while the app is in the foreground.
-      await press(t('paywall:purchase'))
+      await pressControl(t('paywall:purchase'))
       await page.evaluate(() => {
         Object.defineProperty(document, 'visibilityState', { value: 'hidden' })
         document.dispatchEvent(new Event('visibilitychange'))
@@ -78,7 +78,7 @@ export default [
     path: 'settings',
     options: { notificationMode: 'denied' },
     async run(driver) {
-      await driver.press(driver.t('alerts:daily.name'))
+      await driver.pressControl(driver.t('alerts:daily.name'))
       await scrollToReminders(driver)
     },
   },

@@ -14,9 +14,9 @@ async function openBody(driver, bodyId) {
   await driver.page.getByRole('button', { name, exact: true }).click()
 }
 
-async function reloadWithTextureHandler({ page, load }, handleRequest) {
+async function reloadWithTextureHandler({ page, loadApp }, handleRequest) {
   await page.route(JUPITER_TEXTURE_URL, handleRequest)
-  await load()
+  await loadApp()
 }
 
 export default [
@@ -30,8 +30,8 @@ export default [
       await driver.page.mouse.down()
       await driver.page.mouse.move(60, 190, { steps: 5 })
       await driver.page.mouse.up()
-      await driver.press(driver.t('solarSystem:view.zoomIn'))
-      await driver.press(driver.t('solarSystem:view.zoomIn'))
+      await driver.pressControl(driver.t('solarSystem:view.zoomIn'))
+      await driver.pressControl(driver.t('solarSystem:view.zoomIn'))
     },
   },
   ...BODY_IDS.map((bodyId) => ({
@@ -45,7 +45,7 @@ export default [
     scenario: 'fresh',
     async run(driver) {
       await openBody(driver, 'mars')
-      await driver.press(driver.t('solarSystem:detail.expand'))
+      await driver.pressControl(driver.t('solarSystem:detail.expand'))
     },
   },
   {
@@ -62,7 +62,7 @@ export default [
     path: PATH,
     async run(driver) {
       await reloadWithTextureHandler(driver, (route) => route.fulfill({ body: 'not an image' }))
-      await driver.waitFor(driver.t('solarSystem:unavailable'))
+      await driver.waitForText(driver.t('solarSystem:unavailable'))
     },
   },
 ]

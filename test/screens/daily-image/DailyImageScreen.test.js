@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native'
 import { openURL } from 'expo-linking'
 
 import { getPicture } from '../../../dev/server/fixtures/apod.js'
-import { fillField, press, renderApp } from '../../support/renderApp.js'
+import { fillField, pressControl, renderApp } from '../../support/renderApp.js'
 
 jest.mock('expo-linking', () => ({ openURL: jest.fn(async () => true) }))
 
@@ -10,20 +10,20 @@ const TODAY = getPicture('2027-01-10')
 const FRENCH = { path: 'daily-image', languageTags: ['fr-FR'] }
 
 async function pickDate(date) {
-  await press('10 January 2027')
+  await pressControl('10 January 2027')
   await fillField('YYYY-MM-DD', date)
-  await press('Done')
+  await pressControl('Done')
 }
 
 test('the image opens in the zoom viewer', async () => {
   await renderApp({ path: 'daily-image' })
-  await press('Zoom')
+  await pressControl('Zoom')
   expect(screen.getByRole('img', { name: TODAY.title })).toBeOnTheScreen()
 })
 
 test('a video opens in the browser', async () => {
   await renderApp({ path: 'daily-image', serverMode: 'video' })
-  await press('Watch in the browser')
+  await pressControl('Watch in the browser')
   expect(openURL).toHaveBeenCalledWith('https://science.nasa.gov/apod/')
 })
 
@@ -42,7 +42,7 @@ test.each(['off', 'on'])(
 describe('translation', () => {
   test('the toggle shows the original', async () => {
     await renderApp(FRENCH)
-    await press('Original (anglais)')
+    await pressControl('Original (anglais)')
     expect(screen.getByText(TODAY.text.en)).toBeOnTheScreen()
   })
 
@@ -60,7 +60,7 @@ describe('translation', () => {
     expect(screen.getByText(TODAY.text.en)).toBeOnTheScreen()
     expect(screen.getByText(/^La traduction est indisponible/)).toBeOnTheScreen()
     await app.setOptions({ serverMode: 'ok' })
-    await press('Réessayer')
+    await pressControl('Réessayer')
     expect(screen.getByText(TODAY.text.fr)).toBeOnTheScreen()
   })
 })

@@ -4,7 +4,13 @@ import { ScrollView } from 'react-native'
 import { getArticleTitle } from '../../../content/catalogue.js'
 import { articlesRecord } from '../../../state/records/articlesRecord.js'
 import { scrollArticle } from '../../support/article.js'
-import { advanceClock, openTab, press, renderApp, setAppState } from '../../support/renderApp.js'
+import {
+  advanceClock,
+  openTab,
+  pressControl,
+  renderApp,
+  setAppState,
+} from '../../support/renderApp.js'
 
 const PATH = 'article/andromeda'
 
@@ -64,7 +70,7 @@ test('the scroll position is restored after a restart', async () => {
   await setAppState('background')
 
   await app.restartApp()
-  await press('Continue reading')
+  await pressControl('Continue reading')
   await layOutArticle(1700)
 
   expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 400, animated: false })
@@ -73,9 +79,9 @@ test('the scroll position is restored after a restart', async () => {
 test('a bookmarked article is listed in Bookmarks', async () => {
   await renderApp({ path: PATH })
 
-  await press('Bookmark this article')
-  await press('Back')
-  await press('Bookmarks')
+  await pressControl('Bookmark this article')
+  await pressControl('Back')
+  await pressControl('Bookmarks')
 
   expect(screen.getByText(getArticleTitle('andromeda', 'en'))).toBeOnTheScreen()
 })
@@ -91,7 +97,7 @@ test('the first read announces its badge', async () => {
 test('"Test yourself" starts the quiz of the same category and level', async () => {
   await renderApp({ path: PATH })
 
-  await press('Test yourself')
+  await pressControl('Test yourself')
 
   expect(screen.getByText('Galaxies · Beginner · 1 of 10')).toBeOnTheScreen()
 })

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native'
 
-import { fillField, press, renderApp } from '../../support/renderApp.js'
+import { fillField, pressControl, renderApp } from '../../support/renderApp.js'
 
 const TROMSO = { lat: 69.65, lon: 18.96, timeZone: 'Europe/Oslo', locationSource: 'manual' }
 
@@ -34,6 +34,6 @@ test.each([
 test('with permission denied, typed coordinates replace the prompt with the note', async () => {
   await renderAurora({ settings: undefined, locationMode: 'denied' })
   await fillField('Latitude', '69.65, 18.96')
-  await press('Use these coordinates')
+  await pressControl('Use these coordinates')
   expect(screen.getByText('Aurora may be visible from Tromsø')).toBeOnTheScreen()
 })

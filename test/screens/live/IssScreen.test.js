@@ -10,7 +10,7 @@ import {
   advanceClock,
   DEFAULT_TIME,
   openTab,
-  press,
+  pressControl,
   renderApp,
   resumeAppAt,
   setAppState,
@@ -93,7 +93,7 @@ test('the next pass is described in words', async () => {
 
 test('pressing a pass describes it', async () => {
   await renderIss()
-  await press(/14 Jan · 17:44/)
+  await pressControl(/14 Jan · 17:44/)
   expect(
     screen.getByText(
       'Appears in the south-west, passes almost overhead and fades in the north-east.'
@@ -124,7 +124,7 @@ test.each([
 
 test('passes appear once the user answers the location prompt', async () => {
   await renderIss({ settings: undefined })
-  await press('Use my location')
+  await pressControl('Use my location')
   expect(screen.getByText('17:46')).toBeOnTheScreen()
 })
 

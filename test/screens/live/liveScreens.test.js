@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native'
 import { buildFeedsRecord } from '../../../dev/feedScenarios.js'
 import { buildLaunches } from '../../../dev/server/fixtures/launches.js'
 import { SECOND_MS } from '../../../utils/time.js'
-import { advanceClock, DEFAULT_TIME, press, renderApp } from '../../support/renderApp.js'
+import { advanceClock, DEFAULT_TIME, pressControl, renderApp } from '../../support/renderApp.js'
 
 const TIME_MS = Date.parse(DEFAULT_TIME)
 
@@ -33,7 +33,7 @@ describe('launches', () => {
 
   test('the detail shows the window in local time', async () => {
     await renderLaunch('launches')
-    await press('Test Flight')
+    await pressControl('Test Flight')
     expect(screen.getByText('10 Jan · 20:00')).toBeOnTheScreen()
     expect(screen.getByText('11 Jan · 00:30')).toBeOnTheScreen()
   })
@@ -58,7 +58,7 @@ describe('launches', () => {
 
   test('a link to an unknown launch leads to the list', async () => {
     await renderLaunch('launches/unknown')
-    await press('See upcoming launches')
+    await pressControl('See upcoming launches')
     expect(screen.getByText('Test Flight')).toBeOnTheScreen()
   })
 })
@@ -84,7 +84,7 @@ test.each([
   ['Crew', 'Tiangong space station · 3'],
 ])('the hub tile %s opens its screen', async (label, expected) => {
   await renderApp({ path: 'explore' })
-  await press(label)
+  await pressControl(label)
   expect(screen.getByText(expected)).toBeOnTheScreen()
 })
 
@@ -94,7 +94,7 @@ test.each([
   ['Kp 3.3', 'Solar flares'],
 ])('the Home value "%s" opens its screen', async (label, expected) => {
   await renderApp()
-  await press(label)
+  await pressControl(label)
   expect(screen.getByText(expected)).toBeOnTheScreen()
 })
 

@@ -4,7 +4,7 @@ import { Platform } from 'react-native'
 
 import { SLOW_STORE_DELAY_MS } from '../../../dev/FakeBilling.js'
 import { entitlementRecord } from '../../../state/records/entitlementRecord.js'
-import { advanceClock, press, renderApp } from '../../support/renderApp.js'
+import { advanceClock, pressControl, renderApp } from '../../support/renderApp.js'
 
 jest.mock('expo-linking', () => ({ openURL: jest.fn(async () => true) }))
 
@@ -18,7 +18,7 @@ test('shows the store’s prices and the renewal terms of the selected plan', as
   ).toBeOnTheScreen()
   expect(screen.getByText('Save 43%')).toBeOnTheScreen()
 
-  await press('Lifetime')
+  await pressControl('Lifetime')
 
   expect(screen.getByText('One payment of £37.99. No subscription.')).toBeOnTheScreen()
 })
@@ -26,8 +26,8 @@ test('shows the store’s prices and the renewal terms of the selected plan', as
 test('purchases the selected product', async () => {
   const app = await renderPaywall()
 
-  await press('Monthly')
-  await press('Get Pro')
+  await pressControl('Monthly')
+  await pressControl('Get Pro')
 
   expect(screen.getByText('Welcome to Pro')).toBeOnTheScreen()
   expect(app.getSavedData(entitlementRecord)).toMatchObject({ productId: 'pro_monthly' })
@@ -47,7 +47,7 @@ test('loads the prices on retry after the store was unavailable', async () => {
   expect(screen.getByText(/can’t load the prices/)).toBeOnTheScreen()
 
   await app.setOptions({ storeMode: 'ok' })
-  await press('Try again')
+  await pressControl('Try again')
 
   expect(screen.getByText('Yearly')).toBeOnTheScreen()
 })
@@ -55,7 +55,7 @@ test('loads the prices on retry after the store was unavailable', async () => {
 test('blocks a second purchase and a restore while the store is busy', async () => {
   await renderPaywall({ purchaseOutcome: 'hanging' })
 
-  // press() would wait for the purchase to end.
+  // pressControl() would wait for the purchase to end.
   fireEvent.press(screen.getByLabelText('Get Pro'))
   await advanceClock()
 
@@ -65,12 +65,12 @@ test('blocks a second purchase and a restore while the store is busy', async () 
 
 test('a failed purchase keeps the free tier and succeeds on retry', async () => {
   const app = await renderPaywall({ purchaseOutcome: 'failed' })
-  await press('Get Pro')
+  await pressControl('Get Pro')
   expect(screen.getByText(/purchase didn’t go through/)).toBeOnTheScreen()
   expect(getIsPro(app)).toBe(false)
 
   await app.setOptions({ purchaseOutcome: 'purchased' })
-  await press('Try again')
+  await pressControl('Try again')
 
   expect(getIsPro(app)).toBe(true)
 })
@@ -78,7 +78,7 @@ test('a failed purchase keeps the free tier and succeeds on retry', async () => 
 test('a cancelled purchase shows no error', async () => {
   const app = await renderPaywall({ purchaseOutcome: 'cancelled' })
 
-  await press('Get Pro')
+  await pressControl('Get Pro')
 
   expect(screen.queryByText(/didn’t go through/)).toBeNull()
   expect(screen.getByLabelText('Get Pro')).toBeEnabled()
@@ -87,7 +87,7 @@ test('a cancelled purchase shows no error', async () => {
 
 test('a pending purchase grants Pro only when the store approves it', async () => {
   const app = await renderPaywall({ purchaseOutcome: 'pending' })
-  await press('Get Pro')
+  await pressControl('Get Pro')
   expect(screen.getByText(/waiting for approval/)).toBeOnTheScreen()
   expect(getIsPro(app)).toBe(false)
 
@@ -100,7 +100,7 @@ test('restore grants a purchase that the launch could not query', async () => {
   const app = await renderPaywall({ ownedProductId: 'pro_lifetime', storeMode: 'unavailable' })
   await app.setOptions({ storeMode: 'ok' })
 
-  await press('Restore purchases')
+  await pressControl('Restore purchases')
 
   expect(screen.getByText('Welcome to Pro')).toBeOnTheScreen()
   expect(app.getSavedData(entitlementRecord)).toMatchObject({ productId: 'pro_lifetime' })
@@ -109,7 +109,7 @@ test('restore grants a purchase that the launch could not query', async () => {
 test('restore reports an account without a purchase', async () => {
   await renderPaywall()
 
-  await press('Restore purchases')
+  await pressControl('Restore purchases')
 
   expect(screen.getByText(/^Nothing to restore/)).toBeOnTheScreen()
 })
@@ -117,7 +117,7 @@ test('restore reports an account without a purchase', async () => {
 test('a failed restore in Settings keeps Pro', async () => {
   const app = await renderApp({ path: 'settings', isPro: true, isOnline: false })
 
-  await press('Restore purchases')
+  await pressControl('Restore purchases')
 
   expect(screen.getByText(/couldn’t check your purchases/)).toBeOnTheScreen()
   expect(getIsPro(app)).toBe(true)
@@ -127,7 +127,7 @@ test('a subscriber gets the platform’s subscription page instead of an offer',
   await renderPaywall({ isPro: true })
   expect(screen.queryByText('Get Pro')).toBeNull()
 
-  await press('Manage subscription')
+  await pressControl('Manage subscription')
 
   const host = Platform.OS === 'ios' ? 'apps.apple.com' : 'play.google.com'
   expect(openURL).toHaveBeenCalledWith(expect.stringContaining(host))
@@ -139,7 +139,7 @@ test.each([
 ])('links to %s', async (linkLabel, heading) => {
   await renderPaywall()
 
-  await press(linkLabel)
+  await pressControl(linkLabel)
 
   expect(screen.getByRole('heading', { name: heading })).toBeOnTheScreen()
 })

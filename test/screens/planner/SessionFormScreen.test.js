@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native'
 import { ROME_SETTINGS } from '../../../dev/scenarios.js'
 import { plansRecord } from '../../../state/records/plansRecord.js'
 import { buildPlan } from '../../../dev/buildPlan.js'
-import { fillField, press, renderApp } from '../../support/renderApp.js'
+import { fillField, pressControl, renderApp } from '../../support/renderApp.js'
 
 async function renderForm({ query = '', plans = [], ...options } = {}) {
   const { getSavedData } = await renderApp({
@@ -17,21 +17,21 @@ async function renderForm({ query = '', plans = [], ...options } = {}) {
 
 test('saves every field, with the time zone of the coordinates', async () => {
   const getSavedPlans = await renderForm()
-  await press(/^Date, /)
+  await pressControl(/^Date, /)
   await fillField('YYYY-MM-DD', '2027-03-08')
-  await press('Done')
-  await press(/^Start time, /)
+  await pressControl('Done')
+  await pressControl(/^Start time, /)
   await fillField('HH:mm', '22:30')
-  await press('Done')
+  await pressControl('Done')
   await fillField('Site name', 'Observatory Hill')
   await fillField('Latitude', '-33.86, 151.2')
-  await press('Add targets')
+  await pressControl('Add targets')
   await fillField('Search or type your own', 'm 42')
-  await press('Add Orion Nebula to the plan')
+  await pressControl('Add Orion Nebula to the plan')
   await fillField('Search or type your own', '{{comet}} <b>')
-  await press('Add “{{comet}} <b>”')
+  await pressControl('Add “{{comet}} <b>”')
   await fillField('Notes', 'Gate code 1234')
-  await press('Save plan')
+  await pressControl('Save plan')
 
   expect(getSavedPlans()).toEqual([
     {
@@ -55,7 +55,7 @@ test('shows each error and keeps the input', async () => {
   await fillField('Site name', '')
   await fillField('Latitude', '91')
   await fillField('Notes', 'a'.repeat(501))
-  await press('Save plan')
+  await pressControl('Save plan')
 
   expect(screen.getByText('Choose today or a later date.')).toBeOnTheScreen()
   expect(screen.getByText('Give the site a name.')).toBeOnTheScreen()
@@ -67,7 +67,7 @@ test('shows each error and keeps the input', async () => {
 
 test('dates a plan made at 01:00 today', async () => {
   const getSavedPlans = await renderForm({ time: '2027-01-11T01:05+01:00' })
-  await press('Save plan')
+  await pressControl('Save plan')
 
   expect(getSavedPlans()).toMatchObject([{ date: '2027-01-11', startTime: '01:15' }])
 })
@@ -76,7 +76,7 @@ test('edits a past plan and keeps createdAt', async () => {
   const plan = buildPlan({ date: '2026-08-12' })
   const getSavedPlans = await renderForm({ query: `?planId=${plan.id}`, plans: [plan] })
   await fillField('Notes', 'Saw 40 meteors')
-  await press('Save plan')
+  await pressControl('Save plan')
 
   expect(getSavedPlans()).toEqual([
     { ...plan, notes: 'Saw 40 meteors', updatedAt: expect.stringContaining('2027-01-10') },
@@ -85,9 +85,9 @@ test('edits a past plan and keeps createdAt', async () => {
 
 test('offers the site of an earlier plan without a location', async () => {
   const getSavedPlans = await renderForm({ plans: [buildPlan()], settings: undefined })
-  await press('Pick a city or an earlier site')
-  await press('Campo Felice')
-  await press('Save plan')
+  await pressControl('Pick a city or an earlier site')
+  await pressControl('Campo Felice')
+  await pressControl('Save plan')
 
   expect(getSavedPlans()[1]).toMatchObject({ site: 'Campo Felice', lat: 42.22, lon: 13.42 })
 })
@@ -95,19 +95,19 @@ test('offers the site of an earlier plan without a location', async () => {
 test('asks before discarding changes', async () => {
   const getSavedPlans = await renderForm()
   await fillField('Notes', 'Unsaved')
-  await press('Back')
-  await press('Keep editing')
+  await pressControl('Back')
+  await pressControl('Keep editing')
   expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Unsaved')
 
-  await press('Back')
-  await press('Discard')
+  await pressControl('Back')
+  await pressControl('Discard')
   expect(screen.queryByLabelText('Notes')).toBeNull()
   expect(getSavedPlans()).toEqual([])
 })
 
 test('closes an unchanged form without asking', async () => {
   await renderForm()
-  await press('Back')
+  await pressControl('Back')
 
   expect(screen.queryByLabelText('Notes')).toBeNull()
 })

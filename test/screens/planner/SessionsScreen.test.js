@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native'
 import { MAX_PLAN_COUNT } from '../../../domain/plans/schema.js'
 import { plansRecord } from '../../../state/records/plansRecord.js'
 import { buildPlan } from '../../../dev/buildPlan.js'
-import { press, renderApp } from '../../support/renderApp.js'
+import { pressControl, renderApp } from '../../support/renderApp.js'
 
 function renderSessions(plans) {
   return renderApp({
@@ -31,7 +31,7 @@ test('lists upcoming plans before past plans', async () => {
 
 test("shows a plan's own conditions and best times, offline and with no location", async () => {
   await renderSessions([buildPlan({ targets: ['planet:jupiter', 'messier:7', 'Double Cluster'] })])
-  await press('Campo Felice')
+  await pressControl('Campo Felice')
 
   expect(screen.getByText('First quarter')).toBeOnTheScreen()
   expect(screen.getByLabelText('Best at 02:16')).toBeOnTheScreen()
@@ -42,11 +42,11 @@ test("shows a plan's own conditions and best times, offline and with no location
 
 test('restores a deleted plan unchanged', async () => {
   const { getSavedData } = await renderSessions([buildPlan()])
-  await press('Campo Felice')
-  await press('Delete plan')
+  await pressControl('Campo Felice')
+  await pressControl('Delete plan')
   expect(screen.getByText('No plans yet')).toBeOnTheScreen()
 
-  await press('Undo')
+  await pressControl('Undo')
   expect(getSavedData(plansRecord)).toEqual([buildPlan()])
 })
 
@@ -58,7 +58,7 @@ test('renders only the first rows of 500 plans', async () => {
 
 test('refuses a new plan at MAX_PLAN_COUNT', async () => {
   await renderSessions(buildPlans(MAX_PLAN_COUNT))
-  await press('New plan')
+  await pressControl('New plan')
 
   expect(screen.getByText(/Delete an old one first/)).toBeOnTheScreen()
 })

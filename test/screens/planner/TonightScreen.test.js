@@ -4,7 +4,7 @@ import { ROME_SETTINGS } from '../../../dev/scenarios.js'
 import { plansRecord } from '../../../state/records/plansRecord.js'
 import { settingsRecord } from '../../../state/records/settingsRecord.js'
 import { buildPlan } from '../../../dev/buildPlan.js'
-import { press, renderApp, resumeAppAt } from '../../support/renderApp.js'
+import { pressControl, renderApp, resumeAppAt } from '../../support/renderApp.js'
 
 const TROMSO_SETTINGS = { ...ROME_SETTINGS, lat: 69.65, lon: 18.96, timeZone: 'Europe/Oslo' }
 const LONDON_SETTINGS = { ...ROME_SETTINGS, lat: 51.51, lon: -0.13, timeZone: 'Europe/London' }
@@ -41,7 +41,7 @@ test("shows and labels the site's times on a device in another zone", async () =
 
 test('selects a night from the strip', async () => {
   await renderPlanner()
-  await press(/^Friday 15 January/)
+  await pressControl(/^Friday 15 January/)
 
   expect(screen.getByText('Friday 15 January')).toBeOnTheScreen()
   expect(screen.getByText(/^Darkest 00:58\W+05:56$/)).toBeOnTheScreen()
@@ -49,9 +49,9 @@ test('selects a night from the strip', async () => {
 
 test('selects a night from an event of the calendar', async () => {
   await renderPlanner()
-  await press('Sky calendar')
-  await press('Next month')
-  await press('Penumbral lunar eclipse')
+  await pressControl('Sky calendar')
+  await pressControl('Next month')
+  await pressControl('Penumbral lunar eclipse')
 
   expect(screen.getByText('20 February 2027')).toBeOnTheScreen()
 })
@@ -59,8 +59,8 @@ test('selects a night from an event of the calendar', async () => {
 test("selects an earlier plan's site without changing the settings", async () => {
   const plan = buildPlan({ site: 'Cabin', lat: 69.65, lon: 18.96, timeZone: 'Europe/Oslo' })
   const { getSavedData } = await renderPlanner({ records: [{ record: plansRecord, data: [plan] }] })
-  await press('Change the site, now Rome')
-  await press('Cabin')
+  await pressControl('Change the site, now Rome')
+  await pressControl('Cabin')
 
   expect(screen.getByText(/It’s polar night/)).toBeOnTheScreen()
   expect(getSavedData(settingsRecord).lat).toBe(ROME_SETTINGS.lat)
@@ -78,7 +78,7 @@ test.each([
 
 test('returns to tonight from a distant night', async () => {
   await renderPlanner({ path: 'tonight?date=2027-08-12' })
-  await press('Back to tonight')
+  await pressControl('Back to tonight')
 
   expect(screen.getByText('Sunday 10 January')).toBeOnTheScreen()
 })
@@ -106,16 +106,16 @@ test('offers more targets for a telescope', async () => {
   await renderPlanner()
   expect(screen.queryByLabelText('Add Neptune to the plan')).toBeNull()
 
-  await press('Telescope')
+  await pressControl('Telescope')
   expect(screen.getByLabelText('Add Neptune to the plan')).toBeOnTheScreen()
 })
 
 test('collects tapped targets in one plan that starts at nightfall', async () => {
   const { getSavedData } = await renderPlanner()
-  await press('Add Jupiter to the plan')
-  await press('Add Saturn to the plan')
-  await press('Add Orion Nebula to the plan')
-  await press('Remove Saturn from the plan')
+  await pressControl('Add Jupiter to the plan')
+  await pressControl('Add Saturn to the plan')
+  await pressControl('Add Orion Nebula to the plan')
+  await pressControl('Remove Saturn from the plan')
 
   expect(getSavedData(plansRecord)).toMatchObject([
     {

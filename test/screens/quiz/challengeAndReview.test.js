@@ -2,14 +2,20 @@ import { screen } from '@testing-library/react-native'
 
 import { progressRecord } from '../../../state/records/progressRecord.js'
 import { answerQuestion, answerQuestions, getCurrentQuestion } from '../../support/quiz.js'
-import { advanceClock, openTab, press, renderApp, resumeAppAt } from '../../support/renderApp.js'
+import {
+  advanceClock,
+  openTab,
+  pressControl,
+  renderApp,
+  resumeAppAt,
+} from '../../support/renderApp.js'
 
 test('a challenge resumes after the answered question when the app restarts', async () => {
   const app = await renderApp({ path: 'challenge' })
   await answerQuestion(false)
 
   await app.restartApp()
-  await press('Resume')
+  await pressControl('Resume')
 
   expect(screen.getByText(/ · 2 of 5$/)).toBeOnTheScreen()
 })
@@ -27,7 +33,7 @@ test('a completed challenge shows its score and the time until the next', async 
 test('the next challenge arrives at midnight while Home is open', async () => {
   await renderApp({ path: 'challenge', time: '2027-01-10T23:59:00+01:00' })
   await answerQuestions(5)
-  await press('Done')
+  await pressControl('Done')
 
   await advanceClock(60_000)
 
@@ -37,12 +43,12 @@ test('the next challenge arrives at midnight while Home is open', async () => {
 test('a missed question is offered for review on the next day, and earns no XP', async () => {
   const app = await renderApp({ path: 'challenge' })
   const [missedQuestion] = await answerQuestions(5, { wrongCount: 1 })
-  await press('Done')
+  await pressControl('Done')
   await openTab('Quizzes')
   expect(screen.getByText('Nothing to review today')).toBeOnTheScreen()
 
   await resumeAppAt('2027-01-11T09:00:00+01:00')
-  await press('1 due')
+  await pressControl('1 due')
   expect(getCurrentQuestion()).toBe(missedQuestion)
   await answerQuestions(1)
 
@@ -55,7 +61,7 @@ test('a missed question is offered for review on the next day, and earns no XP',
 test('the streak displays as 0 after a missed day', async () => {
   await renderApp({ path: 'challenge' })
   await answerQuestions(5)
-  await press('Done')
+  await pressControl('Done')
 
   await resumeAppAt('2027-01-12T00:01:00+01:00')
 

@@ -4,7 +4,7 @@ import { getArticleTitle } from '../../../content/catalogue.js'
 import { buildRecord } from '../../../dev/scenarios.js'
 import { progressRecord } from '../../../state/records/progressRecord.js'
 import { answerQuestion, answerQuestions, getCurrentQuestion } from '../../support/quiz.js'
-import { advanceClock, press, renderApp } from '../../support/renderApp.js'
+import { advanceClock, pressControl, renderApp } from '../../support/renderApp.js'
 
 const PATH = 'quiz/galaxies/beginner'
 
@@ -21,9 +21,9 @@ test('the quiz resumes after its article has been read', async () => {
   await renderApp({ path: PATH })
   const question = await answerQuestion(true)
 
-  await press(getArticleTitle(question.articleId, 'en'))
+  await pressControl(getArticleTitle(question.articleId, 'en'))
   expect(screen.getByTestId('article-scroll')).toBeOnTheScreen()
-  await press('Back')
+  await pressControl('Back')
 
   expect(getCurrentQuestion()).toBe(question)
   expect(screen.getByText('Correct')).toBeOnTheScreen()
@@ -33,8 +33,8 @@ test('a double tap on Continue does not answer the next question', async () => {
   await renderApp({ path: PATH })
   await answerQuestion(true)
 
-  await press('Continue')
-  await press(getCurrentQuestion().options[0])
+  await pressControl('Continue')
+  await pressControl(getCurrentQuestion().options[0])
 
   expect(screen.queryByText('Continue')).toBeNull()
 })
@@ -45,8 +45,8 @@ test('a double tap on the last answer credits the quiz once', async () => {
   await advanceClock(1000)
   const { options, correctIndex } = getCurrentQuestion()
 
-  await press(options[correctIndex])
-  await press(options[correctIndex])
+  await pressControl(options[correctIndex])
+  await pressControl(options[correctIndex])
 
   expect(app.getSavedData(progressRecord)).toMatchObject({ xp: 70, totals: { quizCount: 1 } })
 })
@@ -55,8 +55,8 @@ test('leaving asks first, and an abandoned quiz changes nothing', async () => {
   const app = await renderApp({ path: PATH })
   await answerQuestions(3, { wrongCount: 1 })
 
-  await press('Close')
-  await press('Leave the quiz')
+  await pressControl('Close')
+  await pressControl('Leave the quiz')
 
   expect(screen.queryByTestId('prompt')).toBeNull()
   expect(app.getSavedData(progressRecord)).toEqual(progressRecord.defaultData)
@@ -75,7 +75,7 @@ test('playing again draws ten other questions', async () => {
   await renderApp({ path: PATH })
   const firstQuestions = await answerQuestions(10)
 
-  await press('Play again')
+  await pressControl('Play again')
   const secondQuestions = await answerQuestions(10)
 
   expect(new Set([...firstQuestions, ...secondQuestions]).size).toBe(20)

@@ -4,7 +4,7 @@ import path from 'node:path'
 
 import { dependencies } from '../../../package.json'
 import { CREDIT_GROUPS, LIBRARIES } from '../../../screens/settings/credits.js'
-import { press, renderApp } from '../../support/renderApp.js'
+import { pressControl, renderApp } from '../../support/renderApp.js'
 
 test('the credits cover every directory of assets/ that has a LICENSE.md', () => {
   const licensedDirectories = readdirSync('assets', { recursive: true })
@@ -28,7 +28,7 @@ test.each([
 ])('"%s" opens its full licence text', async (subject, expectedText) => {
   await renderApp({ path: 'credits' })
 
-  await press(subject)
+  await pressControl(subject)
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen()
 })

@@ -6,7 +6,7 @@ import { entitlementRecord } from '../../../state/records/entitlementRecord.js'
 import { plansRecord } from '../../../state/records/plansRecord.js'
 import { progressRecord } from '../../../state/records/progressRecord.js'
 import backupFile from '../../fixtures/backup-format-1.json'
-import { press, renderApp } from '../../support/renderApp.js'
+import { pressControl, renderApp } from '../../support/renderApp.js'
 
 const BACKUP_TEXT = JSON.stringify(backupFile)
 const CURRENT_XP = 900
@@ -22,7 +22,7 @@ test('an export has a dated name and holds no entitlement', async () => {
   const app = await renderSettings({ isPro: true })
   const shareFile = jest.spyOn(app.services.backupFiles, 'shareFile')
 
-  await press('Export a backup')
+  await pressControl('Export a backup')
 
   const [fileName, text] = shareFile.mock.lastCall
   expect(fileName).toBe('space-guide-backup-2027-01-10.json')
@@ -34,9 +34,9 @@ test('an export is refused while the device cannot read a record', async () => {
   const app = await renderSettings()
   jest.spyOn(app.services.storage, 'getItem').mockRejectedValue(new Error('Simulated read failure'))
   await app.restartApp('settings')
-  await press('Continue')
+  await pressControl('Continue')
 
-  await press('Export a backup')
+  await pressControl('Export a backup')
 
   expect(screen.getByText(/the backup would be incomplete/)).toBeOnTheScreen()
 })
@@ -44,9 +44,9 @@ test('an export is refused while the device cannot read a record', async () => {
 test('an import shows a summary and changes nothing when cancelled', async () => {
   const app = await renderSettings()
 
-  await press('Import a backup')
+  await pressControl('Import a backup')
   expect(screen.getByLabelText('XP: 900 now, 80 in the backup')).toBeOnTheScreen()
-  await press('Cancel')
+  await pressControl('Cancel')
 
   expect(getSavedXp(app)).toBe(CURRENT_XP)
 })
@@ -54,8 +54,8 @@ test('an import shows a summary and changes nothing when cancelled', async () =>
 test('a confirmed import replaces the data and schedules its reminder', async () => {
   const app = await renderSettings()
 
-  await press('Import a backup')
-  await press('Replace my data')
+  await pressControl('Import a backup')
+  await pressControl('Replace my data')
 
   expect(screen.getByText('Your backup is imported.')).toBeOnTheScreen()
   expect(getSavedXp(app)).toBe(80)
@@ -65,10 +65,10 @@ test('a confirmed import replaces the data and schedules its reminder', async ()
 
 test('an import whose write fails is reported and changes nothing', async () => {
   const app = await renderSettings()
-  await press('Import a backup')
+  await pressControl('Import a backup')
 
   app.services.storage.isFailing = true
-  await press('Replace my data')
+  await pressControl('Replace my data')
 
   expect(screen.getByText(/couldn’t save the backup/)).toBeOnTheScreen()
   expect(getSavedXp(app)).toBe(CURRENT_XP)
@@ -82,7 +82,7 @@ test.each([
 ])('a refused file shows %s and changes nothing', async (expectedMessage, backupFileText) => {
   const app = await renderSettings({ backupFileText })
 
-  await press('Import a backup')
+  await pressControl('Import a backup')
 
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen()
   expect(getSavedXp(app)).toBe(CURRENT_XP)
@@ -91,8 +91,8 @@ test.each([
 test('erasing asks first', async () => {
   const app = await renderSettings()
 
-  await press('Erase my data')
-  await press('Cancel')
+  await pressControl('Erase my data')
+  await pressControl('Cancel')
 
   expect(getSavedXp(app)).toBe(CURRENT_XP)
 })
@@ -100,8 +100,8 @@ test('erasing asks first', async () => {
 test('erasing resets the data and the reminder, and keeps Pro', async () => {
   const app = await renderSettings({ isPro: true, settings: { reminderTime: '19:00' } })
 
-  await press('Erase my data')
-  await press('Erase everything')
+  await pressControl('Erase my data')
+  await pressControl('Erase everything')
 
   expect(app.getSavedData(progressRecord)).toEqual(progressRecord.defaultData)
   expect(app.services.reminders.daily).toBeNull()

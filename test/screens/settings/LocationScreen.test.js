@@ -3,18 +3,24 @@ import { Linking } from 'react-native'
 
 import { ROME_SETTINGS } from '../../../dev/scenarios.js'
 import { settingsRecord } from '../../../state/records/settingsRecord.js'
-import { advanceClock, fillField, press, renderApp, setAppState } from '../../support/renderApp.js'
+import {
+  advanceClock,
+  fillField,
+  pressControl,
+  renderApp,
+  setAppState,
+} from '../../support/renderApp.js'
 
 async function openLocationScreen(options) {
   const app = await renderApp({ path: 'settings', ...options })
-  await press(options?.settings ? 'Rome' : 'Set your location')
+  await pressControl(options?.settings ? 'Rome' : 'Set your location')
   return app
 }
 
 test('a selected city is saved with its time zone and named in Settings', async () => {
   const app = await openLocationScreen()
   await fillField('Search for a city', 'londra')
-  await press(/^United Kingdom/)
+  await pressControl(/^United Kingdom/)
   expect(app.getSavedData(settingsRecord)).toMatchObject({
     lat: 51.51,
     lon: -0.13,
@@ -37,7 +43,7 @@ test('a query with no match suggests coordinates', async () => {
 
 test('the device position is saved rounded to two decimals', async () => {
   const app = await openLocationScreen()
-  await press('Use my location')
+  await pressControl('Use my location')
   expect(app.getSavedData(settingsRecord)).toMatchObject({
     lat: 41.9,
     lon: 12.5,
@@ -53,7 +59,7 @@ test.each([
   'locationMode %s shows its cause and keeps the saved location',
   async (locationMode, message) => {
     const app = await openLocationScreen({ locationMode, settings: ROME_SETTINGS })
-    await press('Use my location')
+    await pressControl('Use my location')
     expect(screen.getByText(message)).toBeOnTheScreen()
     expect(app.getSavedData(settingsRecord).lat).toBe(ROME_SETTINGS.lat)
   }
@@ -62,7 +68,7 @@ test.each([
 test('a denied permission shows the coordinate fields and links to the system settings', async () => {
   await openLocationScreen({ locationMode: 'denied' })
   expect(screen.getByLabelText('Latitude')).toBeOnTheScreen()
-  await press('Settings')
+  await pressControl('Settings')
   expect(Linking.openSettings).toHaveBeenCalled()
 })
 
@@ -80,7 +86,7 @@ test('a late device position does not replace a city selected meanwhile', async 
   app.services.location.getPosition = () => new Promise((resolve) => (resolvePosition = resolve))
   fireEvent.press(screen.getByText('Use my location'))
   await fillField('Search for a city', 'Tromso')
-  await press('Tromsø')
+  await pressControl('Tromsø')
   await act(async () => resolvePosition({ coordinates: { latitude: 1, longitude: 2 } }))
   await advanceClock()
   expect(app.getSavedData(settingsRecord).timeZone).toBe('Europe/Oslo')
@@ -88,11 +94,11 @@ test('a late device position does not replace a city selected meanwhile', async 
 
 test('the hemisphere control negates a typed coordinate', async () => {
   const app = await openLocationScreen()
-  await press('Coordinates')
+  await pressControl('Coordinates')
   await fillField('Latitude', '33,87')
-  await press('S')
+  await pressControl('S')
   await fillField('Longitude', '151,21')
-  await press('Use these coordinates')
+  await pressControl('Use these coordinates')
   expect(app.getSavedData(settingsRecord)).toMatchObject({
     lat: -33.87,
     lon: 151.21,
@@ -102,7 +108,7 @@ test('the hemisphere control negates a typed coordinate', async () => {
 
 test('a pasted pair fills both fields', async () => {
   await openLocationScreen()
-  await press('Coordinates')
+  await pressControl('Coordinates')
   await fillField('Latitude', '40.4, -3.7')
   expect(screen.getByLabelText('Longitude')).toHaveDisplayValue('3.7')
   expect(screen.getByRole('radio', { name: 'W' })).toBeChecked()
@@ -110,9 +116,9 @@ test('a pasted pair fills both fields', async () => {
 
 test('invalid coordinates show the cause beside each field and save nothing', async () => {
   const app = await openLocationScreen()
-  await press('Coordinates')
+  await pressControl('Coordinates')
   await fillField('Latitude', '-33 N')
-  await press('Use these coordinates')
+  await pressControl('Use these coordinates')
   expect(screen.getByText(/minus means south/)).toBeOnTheScreen()
   expect(screen.getByText('Enter a longitude.')).toBeOnTheScreen()
   expect(app.getSavedData(settingsRecord).locationSource).toBe('none')
@@ -120,6 +126,6 @@ test('invalid coordinates show the cause beside each field and save nothing', as
 
 test('removing the location clears the saved coordinates', async () => {
   const app = await openLocationScreen({ settings: ROME_SETTINGS })
-  await press('Remove this location')
+  await pressControl('Remove this location')
   expect(app.getSavedData(settingsRecord)).toMatchObject({ lat: null, locationSource: 'none' })
 })

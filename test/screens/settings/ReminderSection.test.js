@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native'
 import { openSettings } from 'expo-linking'
 
 import { settingsRecord } from '../../../state/records/settingsRecord.js'
-import { fillField, press, renderApp, setAppState } from '../../support/renderApp.js'
+import { fillField, pressControl, renderApp, setAppState } from '../../support/renderApp.js'
 
 jest.mock('expo-linking', () => ({ openSettings: jest.fn() }))
 
@@ -12,7 +12,7 @@ const renderWithReminder = (options) =>
 test('turning the reminder on asks for the permission and schedules 19:00', async () => {
   const app = await renderApp({ path: 'settings', notificationMode: 'undetermined' })
 
-  await press('Daily reminder')
+  await pressControl('Daily reminder')
 
   expect(app.services.reminders.daily).toMatchObject({ time: '19:00', path: '/challenge' })
 })
@@ -20,9 +20,9 @@ test('turning the reminder on asks for the permission and schedules 19:00', asyn
 test('a new time is saved and scheduled', async () => {
   const app = await renderWithReminder()
 
-  await press('Time')
+  await pressControl('Time')
   await fillField('HH:mm', '07:30')
-  await press('Done')
+  await pressControl('Done')
 
   expect(app.services.reminders.daily.time).toBe('07:30')
   expect(app.getSavedData(settingsRecord).reminderTime).toBe('07:30')
@@ -31,7 +31,7 @@ test('a new time is saved and scheduled', async () => {
 test('turning the reminder off cancels it', async () => {
   const app = await renderWithReminder()
 
-  await press('Daily reminder')
+  await pressControl('Daily reminder')
 
   expect(app.services.reminders.daily).toBeNull()
 })
@@ -39,8 +39,8 @@ test('turning the reminder off cancels it', async () => {
 test('a denied permission leaves the reminder off and links to the system settings', async () => {
   const app = await renderApp({ path: 'settings', notificationMode: 'denied' })
 
-  await press('Daily reminder')
-  await press('Open settings')
+  await pressControl('Daily reminder')
+  await pressControl('Open settings')
 
   expect(screen.getByRole('switch', { name: /Daily reminder/ })).not.toBeChecked()
   expect(app.services.reminders.daily).toBeNull()
@@ -62,7 +62,7 @@ test('a permission granted in the system settings schedules the saved reminder',
 test('a language change schedules the reminder in that language', async () => {
   const app = await renderWithReminder()
 
-  await press('Italiano')
+  await pressControl('Italiano')
 
   expect(app.services.reminders.daily.title).toBe('La tua sfida del giorno')
 })
@@ -82,7 +82,7 @@ test('a scheduling failure is reported', async () => {
   const app = await renderApp({ path: 'settings' })
   jest.spyOn(app.services.reminders, 'schedule').mockRejectedValue(new Error('Simulated failure'))
 
-  await press('Daily reminder')
+  await pressControl('Daily reminder')
 
   expect(screen.getByText(/couldn’t update your reminders/)).toBeOnTheScreen()
 })

@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native'
 
-import { advanceClock, press, renderApp } from '../../support/renderApp.js'
+import { advanceClock, pressControl, renderApp } from '../../support/renderApp.js'
 
 const getNightModeSwitch = () => screen.getByRole('switch', { name: 'Night mode' })
 
 test('a chosen language outlasts a restart', async () => {
   const app = await renderApp({ path: 'settings' })
 
-  await press('Español')
+  await pressControl('Español')
   await app.restartApp()
 
   expect(screen.getByText('domingo, 10 de enero')).toBeOnTheScreen()
@@ -16,7 +16,7 @@ test('a chosen language outlasts a restart', async () => {
 test('one tap on Home turns night mode on', async () => {
   await renderApp()
 
-  await press('Night mode')
+  await pressControl('Night mode')
 
   expect(getNightModeSwitch()).toBeChecked()
 })

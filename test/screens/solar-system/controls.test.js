@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
 import { State } from 'react-native-gesture-handler'
 
-import { advanceClock, press } from '../../support/renderApp.js'
+import { advanceClock, pressControl } from '../../support/renderApp.js'
 import {
   fireGesture,
   getFrame,
@@ -40,7 +40,7 @@ test.each([
 test('the zoom button stops at 20× and is then disabled', async () => {
   await renderSolarSystem()
   await pinch(15)
-  await press('Zoom in')
+  await pressControl('Zoom in')
   await waitForFlight()
   expect(getFrame().pose.zoom).toBe(20)
   expect(screen.getByRole('button', { name: 'Zoom in' })).toBeDisabled()
@@ -48,9 +48,9 @@ test('the zoom button stops at 20× and is then disabled', async () => {
 
 test('the reset button restores the zoom', async () => {
   await renderSolarSystem()
-  await press('Zoom out')
+  await pressControl('Zoom out')
   expect(screen.getByText('0.6×')).toBeOnTheScreen()
-  await press('Reset the view')
+  await pressControl('Reset the view')
   await waitForFlight()
   expect(getFrame().pose.zoom).toBe(1)
 })
@@ -81,10 +81,10 @@ test('the speed slider at its minimum stops the simulated time', async () => {
 
 test('resuming does not add the paused period to the simulated time', async () => {
   await renderSolarSystem()
-  await press('Pause')
+  await pressControl('Pause')
   const { timeMs } = getFrame()
   await advanceClock(60_000)
-  await press('Play')
+  await pressControl('Play')
   await advanceClock(1000)
   expect((getFrame().timeMs - timeMs) / 10_000_000).toBeCloseTo(1, 0)
 })
@@ -99,6 +99,6 @@ test('the scrubber at its maximum moves the planets 100 years ahead', async () =
 test('Now returns to the current date', async () => {
   await renderSolarSystem()
   await moveSlider('Date', 0)
-  await press('Now')
+  await pressControl('Now')
   expect(findText('10 Jan 2027')).toBeOnTheScreen()
 })

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native'
 
-import { press, renderApp } from '../../support/renderApp.js'
+import { pressControl, renderApp } from '../../support/renderApp.js'
 
 const mockOnThreeEvaluated = jest.fn()
 
@@ -16,7 +16,7 @@ test('three is first evaluated when the screen opens, without process.emitWarnin
   await renderApp({ path: 'explore' })
   expect(mockOnThreeEvaluated).not.toHaveBeenCalled()
 
-  await press('Solar System')
+  await pressControl('Solar System')
 
   expect(mockOnThreeEvaluated).toHaveBeenCalled()
   expect(screen.getByText('Sizes and distances are not to scale')).toBeOnTheScreen()

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native'
 import { ROME_SETTINGS } from '../../../dev/scenarios.js'
 import { ARTICLES, getArticleTitle } from '../../../content/catalogue.js'
 import { BODY_IDS } from '../../../domain/solar-system/facts.js'
-import { press } from '../../support/renderApp.js'
+import { pressControl } from '../../support/renderApp.js'
 import { fireGesture, getFrame, renderSolarSystem, waitForFlight } from './renderSolarSystem.js'
 
 jest.mock('expo-gl', () => require('../../support/fakeExpoGl.js'))
@@ -32,7 +32,7 @@ test('a tap on a label opens the sheet of its body', async () => {
 
 test('the sheet shows the facts of the body chosen from the list', async () => {
   await renderSolarSystem()
-  await press('Jupiter')
+  await pressControl('Jupiter')
   const expectedTexts = [
     'Gas giant · 5th planet',
     '69,911 km',
@@ -50,7 +50,7 @@ test('the sheet shows the facts of the body chosen from the list', async () => {
 
 test('the sheet of Earth shows its distance from the Sun', async () => {
   await renderSolarSystem()
-  await press('Earth')
+  await pressControl('Earth')
   expect(screen.getByText('147 million km')).toBeOnTheScreen()
   expect(screen.getByText('8 min 11 s')).toBeOnTheScreen()
 })
@@ -60,28 +60,28 @@ test.each([
   ['Mercury', 'Not visible tonight'],
 ])('in Rome on 10 January 2027 the sheet of %s says %s', async (name, expectedText) => {
   await renderSolarSystem({ settings: ROME_SETTINGS })
-  await press(name)
+  await pressControl(name)
   expect(screen.getByText(expectedText)).toBeOnTheScreen()
 })
 
 test('after Saturn has set the sheet no longer calls it visible', async () => {
   await renderSolarSystem({ settings: ROME_SETTINGS, time: '2027-01-11T02:00:00+01:00' })
-  await press('Saturn')
+  await pressControl('Saturn')
   expect(screen.getByText(/^Out of view since 2\d:\d\d$/)).toBeOnTheScreen()
 })
 
 test('without a location the sheet asks for one and then shows the visibility', async () => {
   await renderSolarSystem()
-  await press('Jupiter')
-  await press('Set your location to find out')
-  await press(/^Use my/)
+  await pressControl('Jupiter')
+  await pressControl('Set your location to find out')
+  await pressControl(/^Use my/)
   expect(screen.getByText(/^Visible tonight/)).toBeOnTheScreen()
 })
 
 test('a related article opens in the reader', async () => {
   await renderSolarSystem({ isPro: true })
-  await press('Jupiter')
-  await press(getArticleTitle('jupiter', 'en'))
+  await pressControl('Jupiter')
+  await pressControl(getArticleTitle('jupiter', 'en'))
   expect(screen.getByTestId('article-scroll')).toBeOnTheScreen()
 })
 
@@ -92,15 +92,15 @@ test('every body has a related article', () => {
 
 test('the previous-body button wraps from the Sun to Neptune', async () => {
   await renderSolarSystem()
-  await press('Sun')
-  await press('Show Neptune')
+  await pressControl('Sun')
+  await pressControl('Show Neptune')
   expect(queryHeading('Neptune')).toBeOnTheScreen()
 })
 
 test.each(['Close', 'Back'])('%s closes the sheet and returns to the overview', async (label) => {
   await renderSolarSystem()
-  await press('Mars')
-  await press(label)
+  await pressControl('Mars')
+  await pressControl(label)
   await waitForFlight()
   expect(queryHeading('Mars')).toBeNull()
   expect(getFrame().pose.zoom).toBe(1)
@@ -108,14 +108,14 @@ test.each(['Close', 'Back'])('%s closes the sheet and returns to the overview', 
 
 test('dragging the sheet up expands it', async () => {
   await renderSolarSystem()
-  await press('Mars')
+  await pressControl('Mars')
   await dragSheet(-500)
   expect(screen.getByRole('button', { name: 'Expand the details' })).toBeExpanded()
 })
 
 test('dragging the sheet down closes it', async () => {
   await renderSolarSystem()
-  await press('Mars')
+  await pressControl('Mars')
   await dragSheet(400)
   expect(queryHeading('Mars')).toBeNull()
 })

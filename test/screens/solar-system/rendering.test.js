@@ -4,7 +4,7 @@ import { Image } from 'react-native'
 import { getArticleTitle } from '../../../content/catalogue.js'
 import * as simulationHooks from '../../../screens/solar-system/useSimulation.js'
 import { fakeGl } from '../../support/fakeExpoGl.js'
-import { advanceClock, press, setAppState } from '../../support/renderApp.js'
+import { advanceClock, pressControl, setAppState } from '../../support/renderApp.js'
 import { layOutScene, renderSolarSystem } from './renderSolarSystem.js'
 
 jest.mock('expo-gl', () => require('../../support/fakeExpoGl.js'))
@@ -36,13 +36,13 @@ test('playing presents frames without rendering a component that reads the simul
   const useSimulationValue = jest.spyOn(simulationHooks, 'useSimulationValue')
   expect(await countFrames(500)).toBeGreaterThan(25)
   expect(useSimulationValue).not.toHaveBeenCalled()
-  await press('Pause')
+  await pressControl('Pause')
   expect(useSimulationValue).toHaveBeenCalled()
 })
 
 test('no frame is drawn while paused and still', async () => {
   await renderSolarSystem()
-  await press('Pause')
+  await pressControl('Pause')
   expect(await countFrames(1000)).toBe(0)
 })
 
@@ -56,14 +56,14 @@ test('frames stop in the background and resume in the foreground', async () => {
 
 test('no frame is drawn while an article covers the screen', async () => {
   await renderSolarSystem({ isPro: true })
-  await press('Jupiter')
-  await press(getArticleTitle('jupiter', 'en'))
+  await pressControl('Jupiter')
+  await pressControl(getArticleTitle('jupiter', 'en'))
   expect(await countFrames(1000)).toBe(0)
 })
 
 test('leaving the screen deletes its textures, buffers and programs', async () => {
   await renderSolarSystem()
-  await press('Back')
+  await pressControl('Back')
   expect(fakeGl.countCalls('deleteTexture')).toBeGreaterThanOrEqual(13)
   expect(fakeGl.countCalls('deleteBuffer')).toBe(fakeGl.countCalls('createBuffer'))
   expect(fakeGl.countCalls('deleteProgram')).toBe(fakeGl.countCalls('createProgram'))
@@ -83,7 +83,7 @@ test('the list and the details work when the renderer throws', async () => {
   await renderSolarSystem()
   logError.mockRestore()
   expect(screen.getByText(UNAVAILABLE_MESSAGE)).toBeOnTheScreen()
-  await press('Saturn')
+  await pressControl('Saturn')
   expect(screen.getByText('58,232 km')).toBeOnTheScreen()
 })
 
@@ -97,7 +97,7 @@ test('loading times out when no GL context arrives', async () => {
 test('a retry draws the scene after a texture failed to load', async () => {
   Image.getSize.mockImplementationOnce((_, __, onError) => onError(new Error('Unreadable image')))
   await renderSolarSystem()
-  await press('Try again')
+  await pressControl('Try again')
   await layOutScene()
   expect(await countFrames(500)).toBeGreaterThan(25)
 })
