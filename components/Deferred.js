@@ -1,4 +1,4 @@
-import { useDeferredValue } from 'react'
+import { useEffect, useState } from 'react'
 
 import Skeleton from './Skeleton.js'
 
@@ -7,6 +7,13 @@ import Skeleton from './Skeleton.js'
  * `skeletonHeight` is a height class such as `h-40`.
  */
 export default function Deferred({ skeletonHeight, children }) {
-  const isReady = useDeferredValue(true, false)
+  const [isReady, setIsReady] = useState(false)
+
+  // Not useDeferredValue: on a slow phone, each clock tick would restart its render.
+  useEffect(() => {
+    const frameId = requestAnimationFrame(() => setIsReady(true))
+    return () => cancelAnimationFrame(frameId)
+  }, [])
+
   return isReady ? children : <Skeleton className={`rounded-card ${skeletonHeight}`} />
 }

@@ -18,7 +18,9 @@ export default function SolarSystemCard() {
         <Text variant="label" tone="secondary">
           {t('solarSystem:cardOverline')}
         </Text>
-        <Text variant="title">{t('solarSystem:title')}</Text>
+        <Text variant="title" className="max-w-[52%]">
+          {t('solarSystem:title')}
+        </Text>
       </View>
     </Card>
   )

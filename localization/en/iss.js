@@ -54,7 +54,7 @@ export default {
       'The sky is too bright right now. If the storm lasts, face {{direction}} after {{time}}.',
     neverDark: 'The storm is strong enough, but your sky won’t get dark enough tonight.',
     quiet: {
-      middle: 'At your latitude, the best chances start at Kp {{requiredKp}}.',
+      middle: 'At your latitude, the best chances start at Kp {{requiredKp}}.',
       low: 'Aurora reaches this far from the poles only in the rarest storms.',
       high: 'This close to the pole, a dark, clear night can bring aurora even without a storm.',
     },

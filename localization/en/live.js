@@ -53,7 +53,7 @@ export default {
   },
   aurora: {
     title: 'Aurora',
-    kp: 'Kp {{kp}}',
+    kp: 'Kp {{kp}}',
     measured: 'Measured {{day}} {{start}}–{{end}}',
     levels: {
       quiet: 'Quiet',
@@ -77,8 +77,8 @@ export default {
       extremeStorm: 'A rare event: auroras can reach the Mediterranean and Florida.',
     },
     chartTitle: 'Three days of activity',
-    forecastPeak: 'Forecast peak: Kp {{kp}}, {{day}} from {{time}}',
-    observedPeak: 'Highest reading: Kp {{kp}}, {{day}} from {{time}}',
+    forecastPeak: 'Forecast peak: Kp {{kp}}, {{day}} from {{time}}',
+    observedPeak: 'Highest reading: Kp {{kp}}, {{day}} from {{time}}',
     observed: 'Observed',
     forecast: 'Forecast',
     flare: 'Flare',

@@ -4,7 +4,7 @@ export default {
   comingNights: 'Coming nights',
   currentScore: 'Right now: {{score}}',
   cloudsExcluded: 'Clouds not included',
-  kp: 'Kp {{kp}}',
+  kp: 'Kp {{kp}}',
   kpForecast: 'Kp up to {{kp}}',
   timeZoneNote: 'Times are local to the site (UTC{{offset}}).',
   events: {

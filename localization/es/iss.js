@@ -56,7 +56,7 @@ export default {
     neverDark:
       'La tormenta es lo bastante fuerte, pero tu cielo no se oscurecerá lo suficiente esta noche.',
     quiet: {
-      middle: 'En tu latitud, las mejores posibilidades empiezan en Kp {{requiredKp}}.',
+      middle: 'En tu latitud, las mejores posibilidades empiezan en Kp {{requiredKp}}.',
       low: 'Tan lejos de los polos, las auroras solo aparecen en tormentas excepcionales.',
       high: 'Tan cerca del polo, una noche oscura y despejada puede traer auroras incluso sin tormenta.',
     },

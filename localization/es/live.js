@@ -55,7 +55,7 @@ export default {
   },
   aurora: {
     title: 'Auroras',
-    kp: 'Kp {{kp}}',
+    kp: 'Kp {{kp}}',
     measured: 'Medido {{day}} {{start}}–{{end}}',
     levels: {
       quiet: 'Tranquilo',
@@ -81,8 +81,8 @@ export default {
       extremeStorm: 'Un fenómeno raro: las auroras pueden llegar al Mediterráneo y a Florida.',
     },
     chartTitle: 'Tres días de actividad',
-    forecastPeak: 'Pico previsto: Kp {{kp}}, {{day}}, {{time}}',
-    observedPeak: 'Valor máximo: Kp {{kp}}, {{day}}, {{time}}',
+    forecastPeak: 'Pico previsto: Kp {{kp}}, {{day}}, {{time}}',
+    observedPeak: 'Valor máximo: Kp {{kp}}, {{day}}, {{time}}',
     observed: 'Observado',
     forecast: 'Previsto',
     flare: 'Fulguración',

@@ -4,7 +4,7 @@ export default {
   comingNights: 'Próximas noches',
   currentScore: 'Ahora mismo: {{score}}',
   cloudsExcluded: 'No incluye las nubes',
-  kp: 'Kp {{kp}}',
+  kp: 'Kp {{kp}}',
   kpForecast: 'Kp de hasta {{kp}}',
   timeZoneNote: 'Horas locales del lugar (UTC{{offset}}).',
   events: {

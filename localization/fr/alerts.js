@@ -1,8 +1,8 @@
 export default {
   title: 'Rappels et alertes',
   footnote:
-    'Touchez la cloche d’un passage de l’ISS, d’un lancement ou d’une session pour recevoir une alerte avant son début.',
-  upcoming: 'Passages, lancements et sessions',
+    'Touchez la cloche d’un passage de l’ISS, d’un lancement ou d’une séance pour recevoir une alerte avant son début.',
+  upcoming: 'Passages, lancements et séances',
   add: 'M’alerter {{minutes}} min avant',
   remove: 'Désactiver l’alerte',
   removeNamed: 'Désactiver l’alerte : {{title}}',
@@ -32,6 +32,6 @@ export default {
     body: 'Décollage de {{vehicle}} prévu à {{time}}.',
   },
   plan: {
-    body: 'Votre session d’observation commence à {{time}}.',
+    body: 'Votre séance d’observation commence à {{time}}.',
   },
 }

@@ -3,13 +3,13 @@ export default {
   footnote:
     'Vos données ne sont que sur cet appareil. Exportez une sauvegarde avant de changer de téléphone.',
   export: 'Exporter une sauvegarde',
-  exportHint: 'Progression, lectures, sessions et réglages',
+  exportHint: 'Progression, lectures, séances et réglages',
   import: 'Importer une sauvegarde',
   erase: 'Effacer mes données',
   confirmImport: {
     title: 'Importer cette sauvegarde ?',
     message:
-      'Cette sauvegarde du {{date}} remplacera la progression, les lectures, les sessions et les réglages de cet appareil.',
+      'Cette sauvegarde du {{date}} remplacera la progression, les lectures, les séances et les réglages de cet appareil.',
     current: 'Actuel',
     backup: 'Fichier',
     comparison: '{{name}} : {{current}} actuellement, {{backup}} dans la sauvegarde',
@@ -19,12 +19,12 @@ export default {
     xp: 'XP',
     quizCount: 'Quiz',
     readCount: 'Articles lus',
-    planCount: 'Sessions',
+    planCount: 'Séances',
   },
   confirmErase: {
     title: 'Effacer vos données ?',
     message:
-      'Votre progression, vos favoris, vos sessions, vos alertes et vos réglages seront définitivement supprimés de cet appareil. Un achat Pro est conservé.',
+      'Votre progression, vos favoris, vos séances, vos alertes et vos réglages seront définitivement supprimés de cet appareil. Un achat Pro est conservé.',
     action: 'Tout effacer',
   },
   results: {
@@ -41,7 +41,7 @@ export default {
     tooLarge:
       'Ce fichier dépasse {{megabytes}} Mo, trop pour une sauvegarde. Rien n’a été modifié.',
     tooMuchData:
-      'Cette sauvegarde dépasse ce que l’app peut stocker. Supprimez d’anciennes sessions et exportez-la à nouveau.',
+      'Cette sauvegarde dépasse ce que l’app peut stocker. Supprimez d’anciennes séances et exportez-la à nouveau.',
     readFailed: 'Impossible de lire ce fichier. S’il est dans le cloud, téléchargez-le d’abord.',
     saveFailed:
       'Impossible d’enregistrer la sauvegarde ; rien n’a été modifié. Libérez de l’espace et réessayez.',

@@ -55,7 +55,7 @@ export default {
       'Le ciel est encore trop clair. Si la tempête dure, regardez vers {{direction}} après {{time}}.',
     neverDark: 'La tempête est assez forte, mais votre ciel ne sera pas assez sombre cette nuit.',
     quiet: {
-      middle: 'À votre latitude, les meilleures chances commencent à Kp {{requiredKp}}.',
+      middle: 'À votre latitude, les meilleures chances commencent à Kp {{requiredKp}}.',
       low: 'Si loin des pôles, les aurores n’apparaissent que lors de tempêtes exceptionnelles.',
       high: 'Si près du pôle, une nuit noire et dégagée peut offrir des aurores même sans tempête.',
     },

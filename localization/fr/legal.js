@@ -9,7 +9,7 @@ export default {
     sections: {
       device: {
         title: 'Ce qui reste sur cet appareil',
-        text: 'Votre progression, vos favoris, vos sessions et vos réglages ne sont enregistrés qu’ici. Ils sont exclus des sauvegardes dans le cloud : exportez une sauvegarde avant de changer de téléphone ou de supprimer l’app.',
+        text: 'Votre progression, vos favoris, vos séances et vos réglages ne sont enregistrés qu’ici. Ils sont exclus des sauvegardes dans le cloud : exportez une sauvegarde avant de changer de téléphone ou de supprimer l’app.',
       },
       location: {
         title: 'Votre position',

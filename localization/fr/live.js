@@ -55,7 +55,7 @@ export default {
   },
   aurora: {
     title: 'Aurores',
-    kp: 'Kp {{kp}}',
+    kp: 'Kp {{kp}}',
     measured: 'Relevé {{day}} {{start}}–{{end}}',
     levels: {
       quiet: 'Calme',
@@ -83,8 +83,8 @@ export default {
         'Un événement rare : les aurores peuvent atteindre la Méditerranée et la Floride.',
     },
     chartTitle: 'Trois jours d’activité',
-    forecastPeak: 'Pic prévu : Kp {{kp}}, {{day}} dès {{time}}',
-    observedPeak: 'Relevé maximal : Kp {{kp}}, {{day}} dès {{time}}',
+    forecastPeak: 'Pic prévu : Kp {{kp}}, {{day}} dès {{time}}',
+    observedPeak: 'Relevé maximal : Kp {{kp}}, {{day}} dès {{time}}',
     observed: 'Observé',
     forecast: 'Prévu',
     flare: 'Éruption',

@@ -4,7 +4,7 @@ export default {
   comingNights: 'Prochaines nuits',
   currentScore: 'En ce moment : {{score}}',
   cloudsExcluded: 'Nuages non pris en compte',
-  kp: 'Kp {{kp}}',
+  kp: 'Kp {{kp}}',
   kpForecast: 'Kp jusqu’à {{kp}}',
   timeZoneNote: 'Heures locales du lieu (UTC{{offset}}).',
   events: {

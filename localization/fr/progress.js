@@ -2,7 +2,7 @@ export default {
   title: 'Progression',
   xp: '{{xp, number}} XP',
   xpUnit: 'XP',
-  remaining: '{{rank}} dans {{xp, number}}',
+  remaining: '{{xp, number}} avant {{rank}}',
   topRank: 'Le rang le plus élevé',
   rankNumber: 'Rang {{number}} sur {{total}}',
   ranks: {

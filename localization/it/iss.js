@@ -55,7 +55,7 @@ export default {
       'Ora il cielo è troppo chiaro. Se la tempesta continua, guarda verso {{direction}} quando fa buio ({{time}}).',
     neverDark: 'La tempesta è abbastanza forte, ma stanotte il tuo cielo non sarà abbastanza buio.',
     quiet: {
-      middle: 'Alla tua latitudine, le probabilità migliori iniziano da Kp {{requiredKp}}.',
+      middle: 'Alla tua latitudine, le probabilità migliori iniziano da Kp {{requiredKp}}.',
       low: 'Così lontano dai poli, l’aurora compare solo nelle tempeste eccezionali.',
       high: 'Così vicino al polo, una notte buia e serena può regalare l’aurora anche senza tempesta.',
     },

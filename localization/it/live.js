@@ -54,7 +54,7 @@ export default {
   },
   aurora: {
     title: 'Aurore',
-    kp: 'Kp {{kp}}',
+    kp: 'Kp {{kp}}',
     measured: 'Misurato {{day}} {{start}}–{{end}}',
     levels: {
       quiet: 'Calmo',
@@ -80,8 +80,8 @@ export default {
       extremeStorm: 'Un evento raro: le aurore possono raggiungere il Mediterraneo e la Florida.',
     },
     chartTitle: 'Tre giorni di attività',
-    forecastPeak: 'Picco previsto: Kp {{kp}}, {{day}}, ore {{time}}',
-    observedPeak: 'Valore massimo: Kp {{kp}}, {{day}}, ore {{time}}',
+    forecastPeak: 'Picco previsto: Kp {{kp}}, {{day}}, ore {{time}}',
+    observedPeak: 'Valore massimo: Kp {{kp}}, {{day}}, ore {{time}}',
     observed: 'Osservato',
     forecast: 'Previsto',
     flare: 'Brillamento',

@@ -4,7 +4,7 @@ export default {
   comingNights: 'Prossime notti',
   currentScore: 'In questo momento: {{score}}',
   cloudsExcluded: 'Nuvole non considerate',
-  kp: 'Kp {{kp}}',
+  kp: 'Kp {{kp}}',
   kpForecast: 'Kp fino a {{kp}}',
   timeZoneNote: 'Orari locali del luogo (UTC{{offset}}).',
   events: {

@@ -7,6 +7,6 @@ export default {
     auto: 'Automatica',
   },
   nightModeHint: 'Il rosso su nero mantiene gli occhi adattati al buio.',
-  autoBySun: 'Attiva dal tramonto all’alba nella tua località.',
-  autoByClock: 'Attiva dalle 19 alle 7. Scegli una località per seguire il Sole.',
+  autoBySun: 'Attiva dal tramonto all’alba dove ti trovi.',
+  autoByClock: 'Attiva dalle 19 alle 7. Imposta la posizione per seguire il Sole.',
 }

@@ -5,6 +5,7 @@ import Svg, { ClipPath, Image, Path } from 'react-native-svg'
 import cityLightsImage from '../../assets/map/city-lights.png'
 import earthImage from '../../assets/map/earth.jpg'
 import Photo from '../../components/Photo.js'
+import Scrim from '../../components/Scrim.js'
 import { useTheme } from '../../components/ThemeProvider.js'
 import { useSvgId } from '../../components/useSvgId.js'
 import { getNightPolygons } from '../../domain/orbit/mapShapes.js'
@@ -30,6 +31,8 @@ function IssBaseMap() {
   return (
     <>
       <Photo source={earthImage} fit="fill" />
+      {/* Ice and desert would otherwise be as bright as the track. */}
+      {isNight && <Scrim opacities={[0.5, 0.5]} />}
       <Svg aria-hidden viewBox={MAP_VIEW_BOX} style={StyleSheet.absoluteFill}>
         {paths.map((path, index) => (
           <Path key={index} d={path} fill={colors.background} fillOpacity={SHADING_LAYER_OPACITY} />

@@ -31,12 +31,12 @@ export default function ProgressSummary() {
             {t('progress:xpUnit')}
           </Text>
         </ProgressRing>
-        <View>
+        <View className="min-w-[136px] flex-1">
           <Text variant="label">{t('progress:rankNumber', { number, total: RANKS.length })}</Text>
-          <Text variant="display" style={{ fontSize: 28 }}>
+          <Text variant="display" style={{ fontSize: 26 }}>
             {t(`progress:ranks.${id}`)}
           </Text>
-          <Text variant="caption" tone="muted" className="max-w-[170px]">
+          <Text variant="caption" tone="muted">
             {nextId
               ? t('progress:remaining', { xp: remainingXp, rank: t(`progress:ranks.${nextId}`) })
               : t('progress:topRank')}
