@@ -23,7 +23,7 @@ export default function DailyImageCard() {
   return (
     <Card
       onPress={() => navigation.navigate('DailyImage')}
-      className="min-h-[212px] justify-between gap-3"
+      className="min-h-[212px] md:min-h-[420px] justify-between gap-3"
     >
       <DailyImagePhoto imageUri={imageUri} isVideo={entry?.mediaType === 'video'} />
       {imageUri && <Scrim opacities={[0, 0.1, 0.85]} />}

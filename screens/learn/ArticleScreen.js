@@ -40,7 +40,7 @@ function FadingCover({ category, scrollPercent }) {
   }))
   return (
     <Animated.View style={fadeStyle}>
-      <Backdrop source={COVERS[category]} height={320} opacities={[0.15, 0.4, 1]} />
+      <Backdrop source={COVERS[category]} height={320} opacities={[0.15, 0.65, 1]} />
     </Animated.View>
   )
 }

@@ -12,7 +12,11 @@ export default function CategoryTile({ category, onPress }) {
   const { t } = useTranslation()
   const { label, fraction } = useCategoryProgress(category)
   return (
-    <Card isPadded={false} className="min-h-[152px] grow justify-end gap-1 p-3" onPress={onPress}>
+    <Card
+      isPadded={false}
+      className="min-h-[152px] md:min-h-[200px] grow justify-end gap-1 p-3"
+      onPress={onPress}
+    >
       <Photo source={COVERS[category]} />
       <Scrim opacities={[0, 0.4, 0.92]} />
       <Text variant="heading">{t(`common:categories.${category}`)}</Text>

@@ -1,12 +1,15 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 
 import Backdrop from '../../components/Backdrop.js'
 import { COVERS } from '../../components/covers.js'
 import Screen from '../../components/Screen.js'
 import Text from '../../components/Text.js'
 import Touchable from '../../components/Touchable.js'
+
+const MIN_PICTURE_HEIGHT = 240
+const OFFER_HEIGHT = 560
 
 function LegalLink({ label, routeName }) {
   const navigation = useNavigation()
@@ -26,10 +29,13 @@ function LegalLink({ label, routeName }) {
 /** The picture, title and legal links around the offer and around the membership. */
 export default function PaywallFrame({ subtitle, actions, footer, children }) {
   const { t } = useTranslation()
+  const pictureHeight = Math.max(MIN_PICTURE_HEIGHT, useWindowDimensions().height - OFFER_HEIGHT)
   return (
     <Screen
       isModal
-      backdrop={<Backdrop source={COVERS.galaxies} height={240} opacities={[0.1, 0.6, 1]} />}
+      backdrop={
+        <Backdrop source={COVERS.galaxies} height={pictureHeight} opacities={[0.1, 0.6, 1]} />
+      }
       actions={actions}
       footer={footer}
     >
