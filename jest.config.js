@@ -52,4 +52,6 @@ export default {
   globalSetup: '<rootDir>/test/support/buildContent.js',
   // On a cold cache, the first test of a file also transforms the screens that it opens.
   testTimeout: 240_000,
+  // Each native test file leaves its module graph in the heap, so workers are recycled.
+  workerIdleMemoryLimit: '1500MB',
 }

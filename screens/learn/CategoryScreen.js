@@ -48,7 +48,7 @@ function Course({ category }) {
     <FlatList
       {...SCROLL_PROPS}
       data={LEVELS}
-      initialNumToRender={1}
+      initialNumToRender={2}
       ListHeaderComponent={<CourseSummary category={category} />}
       renderItem={({ item: level }) => (
         <Section title={t(`common:levels.${level}`)}>

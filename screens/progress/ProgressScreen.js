@@ -23,7 +23,7 @@ export default function ProgressScreen() {
       <FlatList
         {...SCROLL_PROPS}
         data={SECTIONS}
-        initialNumToRender={2}
+        initialNumToRender={3}
         renderItem={({ item: Section }) => <Section />}
       />
     </Screen>
