@@ -49,6 +49,7 @@ export default function SessionsScreen() {
       actions={plans.length > 0 && <IconButton icon="add" tone="accentText" {...newPlanAction} />}
     >
       <FlatList
+        initialNumToRender={5}
         {...SCROLL_PROPS}
         data={items}
         renderItem={renderItem}
