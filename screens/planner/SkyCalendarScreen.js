@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react'
+import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
@@ -12,6 +12,7 @@ import Screen from '../../components/Screen.js'
 import Section from '../../components/Section.js'
 import Text from '../../components/Text.js'
 import Touchable from '../../components/Touchable.js'
+import { useIsPastFirstFrame } from '../../components/useIsPastFirstFrame.js'
 import { getNightMoonPhase } from '../../domain/sky/conditions.js'
 import { getMoonPhase } from '../../domain/sky/moonPhase.js'
 import { listMonthEvents } from '../../domain/sky/skyCalendar.js'
@@ -106,10 +107,10 @@ export default function SkyCalendarScreen({ navigation }) {
   const { timeZone, conditions } = night
   const [monthDate, setMonthDate] = useState(night.nightDate)
   // The eclipse search is slow, so the grid appears first and its events follow.
-  const eventsMonthDate = useDeferredValue(monthDate, null)
+  const isPastFirstFrame = useIsPastFirstFrame()
   const events = useMemo(
-    () => (eventsMonthDate ? listMonthEvents(eventsMonthDate, timeZone, conditions?.location) : []),
-    [eventsMonthDate, timeZone, conditions]
+    () => (isPastFirstFrame ? listMonthEvents(monthDate, timeZone, conditions?.location) : []),
+    [isPastFirstFrame, monthDate, timeZone, conditions]
   )
   const selectDate = (date) => navigation.popTo('Tonight', { ...night.params, date })
 
