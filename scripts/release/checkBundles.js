@@ -6,6 +6,8 @@ import { runTool } from './runTool.js'
 
 const PLATFORMS = ['ios', 'android']
 const FORBIDDEN_SOURCE_PATTERN = /^\/?(dev|test|server|scripts)\//
+// Only the compiled style sheet spells this name out.
+const COMPILED_STYLE_MARKER = '--color-on-accent'
 
 function exportBundles(outputDirectory, serverUrl) {
   const platformOptions = PLATFORMS.flatMap((platform) => ['--platform', platform])
@@ -43,6 +45,10 @@ export function checkBundles(outputDirectory) {
     assert.deepEqual(
       sources.filter((source) => FORBIDDEN_SOURCE_PATTERN.test(source)),
       []
+    )
+    assert.ok(
+      readFileSync(path.join(outputDirectory, bundle)).includes(COMPILED_STYLE_MARKER),
+      `The ${platform} bundle has no compiled NativeWind styles`
     )
     const assetPaths = [...new Set(assets.map((asset) => asset.path))]
     console.log(
